@@ -14,6 +14,10 @@ export const ERROR_STATUS_CODES = {
   /** The session has not yet passed `POST /account/verify-secret`. */
   secret_not_verified: 403,
   not_found: 404,
+  /** No imported road connects the two points. */
+  no_route: 404,
+  /** The server has no routing engine or no road graph. */
+  routing_unavailable: 404,
   /** An account already uses this root secret: sign in, or recover it. */
   account_exists: 409,
   wrapped_year_exists: 409,

@@ -1,6 +1,7 @@
 export * from "./account";
 export * from "./auth";
 export * from "./errors";
+export * from "./geo";
 export * from "./health";
 export * from "./limits";
 export * from "./media";
