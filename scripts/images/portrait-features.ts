@@ -66,7 +66,7 @@ export const PORTRAIT_FEATURES = {
     hair: ["variant35"],
     head: ["variant04"],
     eyes: ["variant04"],
-    eyebrows: ["variant11"],
+    eyebrows: ["variant07"],
     mouth: ["happy03"],
     nose: ["variant03"],
     skinColor: ["EBBE99"],

@@ -43,7 +43,7 @@ const DEMO_PORTRAITS: [PersonName, PaletteName[]][] = [
 ];
 
 function rasterizeIcon(...layers: string[]): Sharp {
-  return sharp(Buffer.from(createIconSvg(layers))).png({ compressionLevel: 9 });
+  return sharp(Buffer.from(createIconSvg(layers))).png({ compressionLevel: 9, adaptiveFiltering: true });
 }
 
 function rasterizePortrait(personName: PersonName, paletteName: PaletteName, frameName: FrameName): Sharp {
@@ -55,7 +55,8 @@ async function renderIcons(): Promise<void> {
   const icons = {
     // App Store Connect rejects an icon that has an alpha channel.
     "icon.png": rasterizeIcon(BACKGROUND_LAYER, ORB_SHADOW_LAYER, ORB_LAYER).removeAlpha(),
-    "adaptive-icon-background.png": rasterizeIcon(BACKGROUND_LAYER).removeAlpha(),
+    // 432 px is 108 dp at xxxhdpi, the highest density.
+    "adaptive-icon-background.png": rasterizeIcon(BACKGROUND_LAYER).resize(432).removeAlpha(),
     "adaptive-icon-foreground.png": rasterizeIcon(
       scaleLayer(ORB_SHADOW_LAYER + ORB_LAYER, ADAPTIVE_ICON_SCALE),
     ),
