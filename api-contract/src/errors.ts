@@ -36,7 +36,9 @@ export const ERROR_STATUS_CODES = {
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
 
 /** `code` is an open string, so that an app can read the errors of a newer server. */
-export const errorResponseSchema = z.object({
-  error: z.object({ code: z.string(), message: z.string() }),
-});
+export const errorResponseSchema = z
+  .object({
+    error: z.object({ code: z.string(), message: z.string() }),
+  })
+  .meta({ id: "Error" });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -18,3 +18,5 @@ export const ciphertextSchema = z
   .base64()
   .min(4)
   .max(4 * Math.ceil(MAX_CIPHERTEXT_BYTES / 3));
+
+export const emptyResponseSchema = z.undefined().describe("No content");

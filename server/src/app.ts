@@ -1,16 +1,25 @@
-import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
-import rateLimit from "@fastify/rate-limit";
-import { MAX_JSON_BODY_BYTES } from "@fondly/api-contract";
+import { MAX_JSON_BODY_BYTES, MAX_MEDIA_KEY_LENGTH } from "@fondly/api-contract";
 import Fastify, { type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import type pg from "pg";
 
 import type { Config } from "./config";
+import { handleError, handleUnknownRoute } from "./error-handler";
 import { createLoggerOptions, type LogStream } from "./logging";
+import { UPLOAD_TIMEOUT_MS } from "./media/upload";
 import { authenticationPlugin } from "./plugins/authentication";
-import { errorHandlerPlugin } from "./plugins/error-handler";
+import { httpPlugin } from "./plugins/http";
+import { openApiPlugin } from "./plugins/openapi";
+import { rateLimitPlugin } from "./plugins/rate-limit";
+import { accountRoutes } from "./routes/account";
+import { authRoutes } from "./routes/auth";
 import { healthRoutes } from "./routes/health";
+import { mediaRoutes } from "./routes/media";
+import { syncRoutes } from "./routes/sync";
+import { wellKnownRoutes } from "./routes/well-known";
+import { wrappedRoutes } from "./routes/wrapped";
+
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
 declare module "fastify" {
   interface FastifyInstance {
@@ -40,20 +49,34 @@ export async function buildApp({
   const app = Fastify({
     logger: createLoggerOptions(config, logStream),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
+    routerOptions: { maxParamLength: MAX_MEDIA_KEY_LENGTH },
+    exposeHeadRoutes: false,
+    frameworkErrors: handleError,
+    // The pool outlives the app, so a request that arrives during shutdown can still be served.
+    return503OnClosing: false,
   });
   app.decorate("config", config);
   app.decorate("pool", pool);
   app.decorate("getTime", getTime);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
 
-  await app.register(errorHandlerPlugin);
-  await app.register(helmet);
-  await app.register(cors, { origin: config.BROWSER_ORIGINS });
+  await app.register(httpPlugin);
   await app.register(authenticationPlugin);
-  await app.register(rateLimit, { max: config.ACCOUNT_REQUESTS_PER_MINUTE });
+  await app.register(rateLimitPlugin);
+  await app.register(openApiPlugin);
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, handleUnknownRoute);
 
   await app.register(healthRoutes);
+  await app.register(wellKnownRoutes);
+  await app.register(authRoutes);
+  await app.register(accountRoutes);
+  await app.register(syncRoutes);
+  await app.register(wrappedRoutes);
+  await app.register(mediaRoutes);
   return app;
 }

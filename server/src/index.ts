@@ -4,6 +4,7 @@ import { buildApp } from "./app";
 import { loadConfig } from "./config";
 import { createPool } from "./database";
 import { migrateDatabase } from "./migrations";
+import { schedulePurge } from "./purge";
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -13,10 +14,11 @@ await migrateDatabase(pool);
 
 const app = await buildApp({ config, pool });
 pool.on("error", (error) => app.log.error({ err: error }, "idle PostgreSQL connection failed"));
+const stopPurge = schedulePurge(app);
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {
   app.log[err ? "error" : "info"]({ err, signal }, "shutting down");
-  await app.close();
+  await Promise.all([app.close(), stopPurge()]);
   await pool.end();
 });
 

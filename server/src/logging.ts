@@ -8,12 +8,17 @@ export interface LogStream {
 
 type SerializedError = { type: string; message: string; stack: string; code?: unknown; cause?: unknown };
 
+/** Some of Fastify's own errors quote the request URL. */
+function removeQueryStrings(text: string): string {
+  return text.replace(/\?\S+/g, "");
+}
+
 /** Omits all other properties, because PostgreSQL's `detail` and `where` quote row values. */
 function serializeError(error: Error): SerializedError {
   return {
     type: error.name,
-    message: error.message,
-    stack: error.stack ?? "",
+    message: removeQueryStrings(error.message),
+    stack: removeQueryStrings(error.stack ?? ""),
     code: "code" in error ? error.code : undefined,
     cause: error.cause instanceof Error ? serializeError(error.cause) : undefined,
   };
