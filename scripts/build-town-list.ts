@@ -3,8 +3,9 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { normalizeAddressText } from "../api-contract/src/geo";
-import { joinAddressParts, readWorldTowns } from "../server/src/geo/world-towns";
+import { normalizeAddressText } from "@fondly/api-contract";
+
+import { formatTownDetail, readWorldTowns } from "../server/src/geo/world-towns";
 
 const OUTPUT_PATH = path.join(__dirname, "../assets/towns/towns.json");
 const MIN_POPULATION = 15_000;
@@ -21,9 +22,7 @@ function listSearchKeys(name: string): string[] {
 const towns = readWorldTowns()
   .filter((town) => town.population >= MIN_POPULATION)
   .sort((first, second) => second.population - first.population);
-const townRegions = towns.map((town) =>
-  joinAddressParts([town.stateName === town.name ? "" : town.stateName, town.countryName]),
-);
+const townRegions = towns.map(formatTownDetail);
 const regions = [...new Set(townRegions)];
 const keyEntries = towns
   .flatMap((town, townIndex) => listSearchKeys(town.name).map((key) => ({ key, townIndex })))

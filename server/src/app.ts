@@ -13,6 +13,7 @@ import { openApiPlugin } from "./plugins/openapi";
 import { rateLimitPlugin } from "./plugins/rate-limit";
 import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
+import { geoRoutes } from "./routes/geo";
 import { healthRoutes } from "./routes/health";
 import { mediaRoutes } from "./routes/media";
 import { syncRoutes } from "./routes/sync";
@@ -72,6 +73,7 @@ export async function buildApp({
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, handleUnknownRoute);
 
   await app.register(healthRoutes);
+  await app.register(geoRoutes);
   await app.register(wellKnownRoutes);
   await app.register(authRoutes);
   await app.register(accountRoutes);

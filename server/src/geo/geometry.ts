@@ -1,6 +1,6 @@
 import type { GeoCoordinates } from "@fondly/api-contract";
 
-const KM_PER_DEGREE = 111.2;
+export const KM_PER_DEGREE = 111.2;
 
 /** Equirectangular approximation: accurate between neighbouring towns, and adequate to rank distant ones. */
 export function calculateDistanceKm(from: GeoCoordinates, to: GeoCoordinates): number {

@@ -5,6 +5,7 @@ import { createRequire } from "node:module";
 import type { GeoCoordinates } from "@fondly/api-contract";
 import { minBy } from "es-toolkit";
 
+import { joinAddressParts } from "./address-format";
 import { calculateDistanceKm, PointGrid } from "./geometry";
 
 export interface Town extends GeoCoordinates {
@@ -37,9 +38,9 @@ function readPackageFile(specifier: string): string {
   return readFileSync(require.resolve(specifier), "utf8");
 }
 
-/** Joins the distinct, non-empty `parts` with commas. */
-export function joinAddressParts(parts: (string | undefined)[]): string {
-  return [...new Set(parts.filter(Boolean))].join(", ");
+/** Returns the state and country of `town`, without a state that repeats its name. */
+export function formatTownDetail({ name, stateName, countryName }: Town): string {
+  return joinAddressParts([stateName === name ? "" : stateName, countryName]);
 }
 
 /**
