@@ -53,7 +53,8 @@ CREATE TABLE records (
   PRIMARY KEY (account_id, id),
   CHECK (ciphertext IS NOT NULL OR deleted_at IS NOT NULL)
 );
-CREATE INDEX records_sequence ON records (account_id, sequence);
+-- The predicate holds for every row. It keeps the planner from choosing this index for a lookup by id.
+CREATE INDEX records_sequence ON records (account_id, sequence) WHERE sequence > 0;
 CREATE INDEX records_purge_at ON records (purge_at) WHERE purge_at IS NOT NULL;
 -- Ciphertext is incompressible.
 ALTER TABLE records ALTER COLUMN ciphertext SET STORAGE EXTERNAL;
@@ -75,7 +76,7 @@ CREATE TABLE media_files (
   byte_count bigint NOT NULL,
   PRIMARY KEY (account_id, key)
 );
-CREATE INDEX media_files_media_id ON media_files (account_id, media_id);
+CREATE INDEX media_files_media_id ON media_files (media_id);
 
 -- Files that no media_files row refers to: uploads in progress, and deleted media not yet unlinked.
 -- A row outlives its account and a crash, so that the purge can still remove the file.

@@ -16,7 +16,14 @@ export interface StoredVersion {
 /** Turns parameters $2 to $6, from `convertToColumns`, into a table. */
 const PUSHED_RECORDS = `
   unnest($2::uuid[], $3::text[], $4::bigint[], $5::bigint[], $6::text[]) WITH ORDINALITY
-  AS pushed (id, type, updated_at, deleted_at, base64_ciphertext, position)`;
+  AS requested (id, type, updated_at, deleted_at, base64_ciphertext, position)`;
+
+/**
+ * Finds each `requested.id` by primary key. The planner expects one row for an account that is newer than its
+ * statistics, so with `= ANY` or a plain join each batch of a first sync would scan all earlier batches.
+ */
+const JOIN_STORED_RECORD = `
+  CROSS JOIN LATERAL (SELECT * FROM records WHERE account_id = $1 AND id = requested.id LIMIT 1) AS stored`;
 
 function convertToColumns(records: SyncRecord[]): unknown[][] {
   return [
@@ -38,8 +45,8 @@ export async function findStoredVersions(
   ids: string[],
 ): Promise<Map<string, StoredVersion>> {
   const { rows } = await database.query<StoredVersion>(
-    `SELECT id, updated_at AS "updatedAt", coalesce(octet_length(ciphertext), 0) + $3 AS "rowBytes"
-     FROM records WHERE account_id = $1 AND id = ANY($2)`,
+    `SELECT stored.id, updated_at AS "updatedAt", coalesce(octet_length(ciphertext), 0) + $3 AS "rowBytes"
+     FROM unnest($2::uuid[]) AS requested (id) ${JOIN_STORED_RECORD}`,
     [accountId, ids, ROW_OVERHEAD_BYTES],
   );
   return new Map(rows.map((row) => [row.id, row]));
@@ -71,10 +78,9 @@ export async function listIdenticalIds(
   records: SyncRecord[],
 ): Promise<string[]> {
   const { rows } = await database.query<{ id: string }>(
-    `SELECT stored.id FROM ${PUSHED_RECORDS}
-     JOIN records AS stored ON stored.account_id = $1 AND stored.id = pushed.id
+    `SELECT stored.id FROM ${PUSHED_RECORDS} ${JOIN_STORED_RECORD}
      WHERE (stored.type, stored.updated_at, stored.deleted_at, stored.ciphertext) IS NOT DISTINCT FROM
-           (pushed.type, pushed.updated_at, pushed.deleted_at, decode(base64_ciphertext, 'base64'))
+           (requested.type, requested.updated_at, requested.deleted_at, decode(base64_ciphertext, 'base64'))
      ORDER BY position`,
     [accountId, ...convertToColumns(records)],
   );
@@ -88,12 +94,12 @@ export async function listRecordPage(
   ids: string[],
 ): Promise<SyncRecord[]> {
   const { rows } = await database.query<RecordRow>(
-    `WITH requested AS (
-       SELECT *, sum(coalesce(octet_length(ciphertext), 0)) OVER (ORDER BY id) AS page_bytes
-       FROM records WHERE account_id = $1 AND id = ANY($2)
+    `WITH measured AS (
+       SELECT stored.*, sum(coalesce(octet_length(ciphertext), 0)) OVER (ORDER BY stored.id) AS page_bytes
+       FROM unnest($2::uuid[]) AS requested (id) ${JOIN_STORED_RECORD}
      )
      SELECT id, type, updated_at AS "updatedAt", deleted_at AS "deletedAt", ciphertext
-     FROM requested WHERE page_bytes <= $3`,
+     FROM measured WHERE page_bytes <= $3`,
     [accountId, ids, MAX_PAGE_CIPHERTEXT_BYTES],
   );
   return rows.map(convertToSyncRecord);
