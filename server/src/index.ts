@@ -3,6 +3,7 @@ import closeWithGrace from "close-with-grace";
 import { buildApp } from "./app";
 import { loadConfig } from "./config";
 import { createPool } from "./database";
+import { indexWorldTowns } from "./geo/town-index";
 import { migrateDatabase } from "./migrations";
 import { schedulePurge } from "./purge";
 
@@ -14,6 +15,7 @@ await migrateDatabase(pool);
 
 const app = await buildApp({ config, pool });
 pool.on("error", (error) => app.log.error({ err: error }, "idle PostgreSQL connection failed"));
+await indexWorldTowns(pool);
 const stopPurge = schedulePurge(app);
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {

@@ -17,6 +17,7 @@ import { listFiles } from "./support/test-server";
 
 const { environment, startProcess, close } = await createDeployment();
 afterAll(close);
+const firstServer = await startProcess();
 beforeEach(() => rm(environment.MEDIA_DIRECTORY, { recursive: true, force: true }));
 
 async function startProcessWithUpload() {
@@ -49,9 +50,21 @@ it("purges the partial file of an instance that was killed", async () => {
   expect(listFiles(environment.MEDIA_DIRECTORY)).toEqual([]);
 });
 
+it("reconnects after PostgreSQL ends its connections", async () => {
+  const client = await createRegisteredClient(createHttpSender(firstServer.url));
+  const pool = createPool(loadConfig(environment));
+  onTestFinished(() => pool.end());
+
+  await pool.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+  );
+
+  await expect.poll(() => client.send("GET", "/account")).toMatchObject({ status: 200 });
+});
+
 it("changes the epoch with the restore command", async () => {
-  const { url } = await startProcess();
-  const client = await createRegisteredClient(createHttpSender(url));
+  const client = await createRegisteredClient(createHttpSender(firstServer.url));
   const { epoch } = await client.pullPage();
 
   await promisify(execFile)(process.execPath, ["dist/restore-command.js"], {

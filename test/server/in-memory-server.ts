@@ -7,6 +7,7 @@ import { z } from "zod";
 import { ApiError } from "../../server/src/api-error";
 import { accountRoutes } from "./account-routes";
 import { authRoutes } from "./auth-routes";
+import { geoRoutes } from "./geo-routes";
 import { mediaRoutes } from "./media-routes";
 import type { Routes, ServerResponse, ServerState, Session } from "./state";
 import { purgeRecords, syncRoutes } from "./sync-routes";
@@ -18,6 +19,7 @@ const ROUTES: Routes = {
   ...accountRoutes,
   ...syncRoutes,
   ...mediaRoutes,
+  ...geoRoutes,
   "GET /health": () => ({ status: 200, body: { status: "ok" } }),
 };
 
@@ -35,7 +37,7 @@ type InMemoryServerOptions = Partial<Pick<ServerState, "getTime" | "mediaQuotaBy
 export interface InMemoryServer {
   /** Every request received, oldest first. */
   requests: ServerRequest[];
-  /** For assertions, and for changing a quota. */
+  /** For assertions, and for setting a quota or the answers of the /geo routes. */
   state: ServerState;
   handleRequest(request: ServerRequest): ServerResponse;
   /** Replaces the deletions received at least 30 days ago with tombstones. */
@@ -117,6 +119,8 @@ export function createInMemoryServer({
     passkeys: new Map(),
     sessions: new Map(),
     challenges: new Map(),
+    geoSuggestions: [],
+    geoRoute: null,
   };
 
   return {

@@ -1,4 +1,4 @@
-import type { EncryptedWrappedYear, SyncRecord } from "@fondly/api-contract";
+import type { EncryptedWrappedYear, GeoRoute, GeoSuggestion, SyncRecord } from "@fondly/api-contract";
 
 import { ApiError } from "../../server/src/api-error";
 
@@ -41,6 +41,10 @@ export interface ServerState {
   passkeys: Map<string, Passkey>;
   sessions: Map<string, Session>;
   challenges: Map<string, Challenge>;
+  /** The places that `GET /geo/suggest` searches. */
+  geoSuggestions: GeoSuggestion[];
+  /** The answer to every `GET /geo/route`; null gives `no_route`. */
+  geoRoute: GeoRoute | null;
 }
 
 export interface RouteContext {
