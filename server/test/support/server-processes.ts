@@ -29,7 +29,7 @@ function waitForUrl(child: ChildProcess, output: NodeJS.ReadableStream) {
 }
 
 /** Builds the production bundle, and prepares a database and a media directory for its processes to share. */
-export async function createDeployment() {
+export async function createDeployment(settings: Record<string, string> = {}) {
   await promisify(exec)("npm run build", { cwd: SERVER_DIRECTORY });
   const database = await createTestDatabase();
   const dataDirectory = await mkdtemp(path.join(tmpdir(), "fondly-deployment-"));
@@ -41,6 +41,7 @@ export async function createDeployment() {
     GEO_DIRECTORY: path.join(dataDirectory, "geo"),
     // Every simulated device has the same address.
     ANONYMOUS_REQUESTS_PER_MINUTE: "100000",
+    ...settings,
   };
   const processes: { child: ChildProcess; exit: Promise<unknown> }[] = [];
 
