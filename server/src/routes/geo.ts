@@ -13,11 +13,6 @@ import { RoutingUnavailableError } from "../geo/routing/valhalla";
 import { suggestAddresses } from "../geo/suggest/suggest-addresses";
 
 export const geoRoutes: FastifyPluginAsyncZod = async (app) => {
-  // The URL holds an address, which the phone's HTTP cache would otherwise write to disk.
-  app.addHook("onRequest", async (_request, reply) => {
-    reply.header("cache-control", "no-store");
-  });
-
   app.get(
     "/geo/suggest",
     {
@@ -28,7 +23,7 @@ export const geoRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     async ({ query }) => ({
-      suggestions: await suggestAddresses({ database: app.pool, text: query.q, near: query.near }),
+      suggestions: await suggestAddresses(app.pool, query.q, query.near),
     }),
   );
 

@@ -25,7 +25,7 @@ const MIN_INNER_PREFIX_LENGTH = 3;
 const MAX_HOUSE_NUMBER_CANDIDATE_COUNT = 4;
 
 const UNIT_PATTERN =
-  /\b(apartment|apt|flat|floor|room|suite|unit)\b[.\s#]*(\d+[a-z]?|[a-z]\d*)\b|(?<=\S\s*)#\s*\w+/gi;
+  /\b(apartment|apt|flat|floor|room|suite|unit)\b[.\s#]*(\d+[a-z]?|[a-z]\d*)\b|(?<=\d.*)#\s*\w+/gi;
 const NUMBER_SIGN_PATTERN = /\b(no|nr)\b\.?\s*(?=\d)/gi;
 const HOUSE_NUMBER_PATTERN = /^\d{1,6}( \d{1,4})* ?(\p{L}|bis|ter)?$/u;
 

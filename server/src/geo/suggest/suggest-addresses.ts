@@ -1,6 +1,8 @@
-import { type GeoSuggestion, MAX_SUGGESTION_COUNT } from "@fondly/api-contract";
+import { type GeoCoordinates, type GeoSuggestion, MAX_SUGGESTION_COUNT } from "@fondly/api-contract";
 import { difference } from "es-toolkit";
+import type pg from "pg";
 
+import { runTransaction } from "../../database";
 import { calculateDistanceKm } from "../geometry";
 import { findCandidates, findTownsByName, type SearchContext } from "./candidates";
 import { createTerms, listInterpretations, type QueryTerm, tokenizeQuery } from "./parse-query";
@@ -16,7 +18,6 @@ const SAME_AREA_DISTANCE_KM = 15;
 
 async function findMatches(context: SearchContext, termLists: QueryTerm[][]): Promise<Match[]> {
   const matches: Match[] = [];
-  // Sequential, so that one request holds at most one pooled connection.
   for (const interpretation of termLists.flatMap((terms) => listInterpretations(context.text, terms))) {
     const candidates = await findCandidates(context, interpretation);
     matches.push(...candidates.flatMap((candidate) => createMatches(candidate, interpretation)));
@@ -91,8 +92,21 @@ async function listSuggestions(context: SearchContext, words: string[]): Promise
   return prependMentionedTowns(context, words, matches);
 }
 
-/** Searches for `context.text` as typed, else with typos corrected, else for the part of it that is known. */
-export async function suggestAddresses(context: SearchContext): Promise<GeoSuggestion[]> {
-  const words = tokenizeQuery(context.text);
-  return words.length > 0 ? (await listSuggestions(context, words)).slice(0, MAX_SUGGESTION_COUNT) : [];
+/** Searches for `text` as typed, else with typos corrected, else for the part of it that is known. */
+export async function suggestAddresses(
+  pool: pg.Pool,
+  text: string,
+  near?: GeoCoordinates,
+): Promise<GeoSuggestion[]> {
+  const words = tokenizeQuery(text);
+  if (words.length === 0) {
+    return [];
+  }
+  return runTransaction(pool, async (database) => {
+    // One snapshot, so that an import cannot replace a street between the reads of it and of its houses.
+    // Compiling a statement takes longer than any of these runs.
+    await database.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY; SET LOCAL jit = off");
+    const suggestions = await listSuggestions({ database, text, near }, words);
+    return suggestions.slice(0, MAX_SUGGESTION_COUNT);
+  });
 }

@@ -2,7 +2,7 @@
 const STREET_TYPE_SPELLINGS = [
   ...["street st str", "road rd", "avenue ave av", "boulevard blvd bd", "drive dr", "lane ln", "court ct"],
   ...["place pl", "square sq", "close cl", "crescent cres", "terrace ter terr", "grove gr", "way wy"],
-  ...["gardens gdns", "highway hwy", "parkway pkwy", "expressway expy", "turnpike tpke", "circle cir"],
+  ...["gardens garden gdns", "highway hwy", "parkway pkwy", "expressway expy", "turnpike tpke", "circle cir"],
   ...["trail trl", "alley aly", "parade pde", "route rte", "strasse str", "platz pl", "rue", "via"],
   ...["calle", "avenida av avda", "rua", "ulica ul"],
 ];
