@@ -15,11 +15,13 @@ async function listChanges(
   accountId: string,
   { since, limit }: PullQuery,
 ): Promise<ChangeRow[]> {
+  // With the limit in a subquery, the planner reads the index in order. With a constant limit above its row
+  // estimate for an average account, it sorts all remaining records of a large account for each page.
   const { rows } = await database.query<ChangeRow>(
     `WITH changes AS (
        (SELECT 'record' AS kind, sequence, ciphertext, id, type, updated_at AS "updatedAt",
                deleted_at AS "deletedAt", NULL::integer AS year, NULL::bigint AS "savedAt"
-        FROM records WHERE account_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3)
+        FROM records WHERE account_id = $1 AND sequence > $2 ORDER BY sequence LIMIT (SELECT $3::bigint))
        UNION ALL
        (SELECT 'year', sequence, ciphertext, NULL, NULL, NULL, NULL, year, saved_at
         FROM wrapped_years WHERE account_id = $1 AND sequence > $2)
