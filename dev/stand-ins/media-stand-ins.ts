@@ -1,0 +1,6 @@
+import type { MediaServices } from "@/services/media-services";
+import type { CoreServices } from "@/services/services";
+
+export function createMediaStandIns(_core: CoreServices): MediaServices {
+  return {};
+}

@@ -1,0 +1,13 @@
+export const DISTANCE_TABLES = `
+  -- Device-only. A row is valid only for the coordinates that it was computed from.
+  CREATE TABLE profile_distances (
+    profileId TEXT PRIMARY KEY NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+    homeLat REAL NOT NULL,
+    homeLng REAL NOT NULL,
+    lat REAL NOT NULL,
+    lng REAL NOT NULL,
+    driveKm REAL NOT NULL,
+    driveMinutes INTEGER NOT NULL,
+    isEstimate INTEGER NOT NULL
+  );
+`;

@@ -1,0 +1,10 @@
+import { z } from "zod";
+
+import { idSchema, timestampSchema, utcOffsetSchema } from "./fields";
+
+export const earnedBadgeFieldsSchema = z.object({
+  code: z.string(),
+  earnedAt: timestampSchema,
+  utcOffsetMinutes: utcOffsetSchema,
+  sourceDateId: idSchema.nullable(),
+});

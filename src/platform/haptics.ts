@@ -1,0 +1,14 @@
+import { HapticFeedbackTypes, trigger } from "react-native-haptic-feedback";
+
+import type { HapticKind } from "@/services/services";
+
+const FEEDBACK_TYPES: Record<HapticKind, HapticFeedbackTypes> = {
+  selection: HapticFeedbackTypes.selection,
+  impact: HapticFeedbackTypes.impactLight,
+  success: HapticFeedbackTypes.notificationSuccess,
+  error: HapticFeedbackTypes.notificationError,
+};
+
+export function playHaptic(kind: HapticKind): void {
+  trigger(FEEDBACK_TYPES[kind]);
+}

@@ -1,0 +1,1 @@
+export type SecurityServices = object;

@@ -1,0 +1,22 @@
+import { createContext, use } from "react";
+import type { StyleSheet } from "react-native";
+
+import { COLORS, type Colors, type ColorScheme } from "./colors";
+
+/** Provide "dark" around a screen that is dark in both themes. */
+export const ColorSchemeContext = createContext<ColorScheme>("light");
+
+export function useTheme(): { scheme: ColorScheme; colors: Colors } {
+  const scheme = use(ColorSchemeContext);
+  return { scheme, colors: COLORS[scheme] };
+}
+
+/** Builds a style sheet once per colour scheme, and returns the hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByScheme = { light: buildStyles(COLORS.light), dark: buildStyles(COLORS.dark) };
+  return function useStyles() {
+    return stylesByScheme[use(ColorSchemeContext)];
+  };
+}

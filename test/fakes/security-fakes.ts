@@ -1,0 +1,6 @@
+import type { SecurityServices } from "@/services/security-services";
+import type { CoreServices } from "@/services/services";
+
+export function createSecurityFakes(_core: CoreServices): SecurityServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import { deleteTemporaryDirectories } from "../temporary-directory";
+
+afterAll(deleteTemporaryDirectories);
