@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { DeviceType, deviceType } from "expo-device";
 import { openSettings, openURL } from "expo-linking";
 import { getCalendars, getLocales, Weekday } from "expo-localization";
+import { Appearance } from "react-native";
 
 import type { Device } from "@/services/device";
 
@@ -21,4 +22,6 @@ export const device: Device = {
     await openURL(url);
   },
   openSystemSettings: openSettings,
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
 };

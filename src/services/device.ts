@@ -1,3 +1,5 @@
+import type { Appearance } from "@/domain/app-settings";
+
 export interface RegionalFormats {
   /** 0 is Sunday, 1 is Monday. */
   firstWeekday: number;
@@ -13,4 +15,6 @@ export interface Device {
   /** Rejects when no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Makes system UI, such as pickers and the share sheet, match the app. */
+  setAppearance(appearance: Appearance): void;
 }

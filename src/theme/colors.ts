@@ -12,7 +12,7 @@ export interface Colors {
   surfaceSelected: string;
   /** Laid over blur in the tab bar and header buttons. */
   glassTint: string;
-  /** Nearly opaque, for sheets and wherever blur is unavailable. */
+  /** Opaque, for sheets and wherever blur is unavailable. */
   sheetBackground: string;
   inputBackground: string;
   divider: string;
@@ -24,6 +24,7 @@ export interface Colors {
   scrim: string;
   cardShadow: string;
   raisedShadow: string;
+  selectionShadow: string;
 }
 
 export const COLORS: Record<ColorScheme, Colors> = {
@@ -35,8 +36,8 @@ export const COLORS: Record<ColorScheme, Colors> = {
     surface: "rgba(255, 255, 255, 0.46)",
     surfaceBorder: "rgba(255, 255, 255, 0.75)",
     surfaceSelected: "rgba(255, 255, 255, 0.92)",
-    glassTint: "rgba(255, 255, 255, 0.5)",
-    sheetBackground: "rgba(242, 238, 245, 0.97)",
+    glassTint: "rgba(255, 255, 255, 0.66)",
+    sheetBackground: "#F1ECF5",
     inputBackground: "rgba(255, 255, 255, 0.62)",
     divider: "rgba(33, 30, 41, 0.1)",
     buttonBackground: ["#3B3644", "#26222E"],
@@ -47,6 +48,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     scrim: "rgba(33, 30, 41, 0.36)",
     cardShadow: "0 8px 20px rgba(60, 50, 84, 0.08)",
     raisedShadow: "0 6px 14px rgba(38, 34, 46, 0.22)",
+    selectionShadow: "0 2px 6px rgba(60, 50, 84, 0.14)",
   },
   dark: {
     background: ["#131118", "#131118"],
@@ -56,8 +58,8 @@ export const COLORS: Record<ColorScheme, Colors> = {
     surface: "rgba(255, 255, 255, 0.07)",
     surfaceBorder: "rgba(255, 255, 255, 0.14)",
     surfaceSelected: "rgba(255, 255, 255, 0.16)",
-    glassTint: "rgba(52, 47, 64, 0.6)",
-    sheetBackground: "rgba(35, 31, 44, 0.98)",
+    glassTint: "rgba(52, 47, 64, 0.76)",
+    sheetBackground: "#231F2C",
     inputBackground: "rgba(255, 255, 255, 0.11)",
     divider: "rgba(255, 255, 255, 0.12)",
     buttonBackground: ["#FFFFFF", "#E6E1EE"],
@@ -68,6 +70,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     scrim: "rgba(0, 0, 0, 0.56)",
     cardShadow: "0 8px 20px rgba(0, 0, 0, 0.2)",
     raisedShadow: "0 6px 14px rgba(0, 0, 0, 0.36)",
+    selectionShadow: "0 2px 6px rgba(0, 0, 0, 0.2)",
   },
 };
 

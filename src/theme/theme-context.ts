@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import type { StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { COLORS, type Colors, type ColorScheme } from "./colors";
 
@@ -15,7 +15,10 @@ export function useTheme(): { scheme: ColorScheme; colors: Colors } {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(COLORS.light), dark: buildStyles(COLORS.dark) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(COLORS.light)),
+    dark: StyleSheet.create(buildStyles(COLORS.dark)),
+  };
   return function useStyles() {
     return stylesByScheme[use(ColorSchemeContext)];
   };

@@ -34,6 +34,7 @@ export function createFakeServices({ clock = { now: () => Date.now() } } = {}) {
       getRegionalFormats: jest.fn(() => ({ firstWeekday: 1, uses24HourClock: false, usesMiles: false })),
       openUrl: jest.fn(async (_url: string) => {}),
       openSystemSettings: jest.fn(async () => {}),
+      setAppearance: jest.fn(),
     },
     appStatus: createObservable<AppStatus>("active"),
     isOnline: createObservable(true),

@@ -1,0 +1,12 @@
+import type { ReactNode } from "react";
+
+import { AppText } from "./AppText";
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  if (!message) return null;
+  return (
+    <AppText role="alert" aria-live="polite" variant="caption" color="negative">
+      {message}
+    </AppText>
+  );
+}

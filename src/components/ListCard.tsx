@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "./Card";
+
+/** A card of `ListRow`s. Each row draws the divider above itself, and the card clips the first one. */
+export function ListCard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.clip}>
+        <View style={styles.rows}>{children}</View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 2 },
+  clip: { overflow: "hidden" },
+  rows: { marginTop: -1 },
+});
