@@ -12,10 +12,25 @@ const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -32000;`;
 
-/** Opens and migrates the journal. A failure closes the connection and leaves the file as it was. */
-export async function openDatabase(
-  dependencies: DatabaseDependencies & { openSqlConnection(): Promise<SqlConnection> },
-): Promise<Database> {
+type Dependencies = DatabaseDependencies & { openSqlConnection(): Promise<SqlConnection> };
+
+// The root component mounts again after an error, and when Android recreates the activity.
+// A second Database on the same connection would have its own mutex.
+const openDatabases = new WeakMap<Dependencies, Promise<Database>>();
+
+/** Opens and migrates the journal, once per `dependencies`. A failure leaves the file as it was, and can be retried. */
+export async function openDatabase(dependencies: Dependencies): Promise<Database> {
+  const database = openDatabases.get(dependencies) ?? connectAndMigrate(dependencies);
+  openDatabases.set(dependencies, database);
+  try {
+    return await database;
+  } catch (error) {
+    openDatabases.delete(dependencies);
+    throw error;
+  }
+}
+
+async function connectAndMigrate(dependencies: Dependencies): Promise<Database> {
   const connection = await dependencies.openSqlConnection();
   try {
     await connection.executeScript(CONNECTION_PRAGMAS);

@@ -1,16 +1,9 @@
 import { calculateCompatibilityFromTotals, type RatingTotals } from "@/domain/compatibility";
 import { deriveId } from "@/domain/derived-id";
+import type { CriterionScore } from "@/domain/rating";
 
 import type { Reader, Transaction } from "./database";
 import { deleteRecord, saveRecord } from "./records";
-
-export interface CriterionScore {
-  criterionId: string;
-  name: string;
-  weight: number;
-  /** Null while the criterion is unrated. */
-  score: number | null;
-}
 
 export interface ScoreChange {
   profileId: string;

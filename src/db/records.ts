@@ -89,7 +89,7 @@ export async function updateRecord<Table extends SyncedTable>(
 ): Promise<void> {
   const record = await findRecord(transaction, table, id);
   if (!record) throw new Error(`${table} has no undeleted row with id ${id}`);
-  await saveRecord(transaction, table, id, { ...record, ...changes });
+  if (Object.keys(changes).length > 0) await saveRecord(transaction, table, id, { ...record, ...changes });
 }
 
 export async function deleteRecord(transaction: Transaction, table: SyncedTable, id: string): Promise<void> {

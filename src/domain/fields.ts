@@ -10,6 +10,8 @@ export const timestampSchema = z.int();
 /** Minutes east of UTC: -480 in Los Angeles in winter. */
 export const utcOffsetSchema = z.int().min(-1080).max(1080);
 
+export const zonedTimeSchema = z.object({ timestamp: timestampSchema, utcOffsetMinutes: utcOffsetSchema });
+
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 

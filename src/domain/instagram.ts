@@ -1,3 +1,5 @@
+import { cleanPastedText } from "./pasted-text";
+
 const HANDLE_PATTERN = /^(?!\.)(?!.*\.\.)[a-z0-9._]{1,30}(?<!\.)$/;
 const PROFILE_LINK_PATTERN =
   /(?:^|\s)(?:https?:\/\/)?(?:www\.|m\.)?(?:instagram\.com|instagr\.am)\/(?:_u\/|stories\/)?@?([^/?#\s]*)/;
@@ -18,11 +20,7 @@ const RESERVED_SEGMENTS = new Set([
 
 /** Returns the lower-case handle in `name`, `@Name` or a profile link, or null when `text` holds none. */
 export function parseInstagramHandle(text: string): string | null {
-  const cleanText = text
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .trim()
-    .toLowerCase();
+  const cleanText = cleanPastedText(text).toLowerCase();
   const linkSegment = PROFILE_LINK_PATTERN.exec(cleanText)?.[1];
   if (linkSegment !== undefined && RESERVED_SEGMENTS.has(linkSegment)) return null;
 

@@ -27,7 +27,7 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
-const SNIPPET_LEAD_LENGTH = 14;
+const SNIPPET_LEAD_LENGTH = 22;
 const SNIPPET_LENGTH = 120;
 
 /** Returns the part of `text` that starts just before the first match of `query`, as one line. */

@@ -1,0 +1,1 @@
+export { DexScreen as default } from "@/features/badges/DexScreen";

@@ -1,0 +1,1 @@
+export { HomeAddressStepScreen as default } from "@/features/onboarding/HomeAddressStepScreen";

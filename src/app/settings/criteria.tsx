@@ -1,0 +1,1 @@
+export { CriteriaScreen as default } from "@/features/ratings/CriteriaScreen";

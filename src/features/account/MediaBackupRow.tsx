@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function MediaBackupRow(): ReactNode {
+  return null; // PENDING
+}

@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { IconButton } from "@/components/IconButton";
+import { MenuSheet } from "@/components/MenuSheet";
+import type { ProfileOverview } from "@/db/profile-overview";
+import type { Flag } from "@/domain/flag";
+import { FlagSheet } from "@/features/ratings/FlagSheet";
+import { FlagsSection } from "@/features/ratings/FlagsSection";
+import { RatingsSection } from "@/features/ratings/RatingsSection";
+import { ScoresSheet } from "@/features/ratings/ScoresSheet";
+import { useIsTwoPane } from "@/theme/layout";
+
+import { MissingProfileScreen } from "../MissingProfileScreen";
+import { useProfileOverviewQuery } from "../use-profile-overview-query";
+import { OneColumnProfile, type ProfileSection } from "./OneColumnProfile";
+import type { ProfileLayoutProps } from "./profile-layout-props";
+import { TwoColumnProfile } from "./TwoColumnProfile";
+import { useProfileMenuItems } from "./use-profile-menu-items";
+
+type OpenSheet = { type: "menu" } | { type: "scores" } | { type: "flag"; flag?: Flag };
+
+export function ProfileScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useProfileOverviewQuery(id);
+  return query.data ? <LoadedProfile overview={query.data} /> : <MissingProfileScreen query={query} />;
+}
+
+function LoadedProfile({ overview }: { overview: ProfileOverview }): ReactNode {
+  const { profile } = overview;
+  const isTwoPane = useIsTwoPane();
+  const menuItems = useProfileMenuItems(profile);
+  const [section, setSection] = useState<ProfileSection>("about");
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const layoutProps: ProfileLayoutProps = {
+    overview,
+    menuButton: (
+      <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setOpenSheet({ type: "menu" })} />
+    ),
+    ratingsSection: (
+      <RatingsSection scores={overview.scores} onEdit={() => setOpenSheet({ type: "scores" })} />
+    ),
+    flagsSection: (
+      <FlagsSection
+        flags={overview.flags}
+        onAdd={() => setOpenSheet({ type: "flag" })}
+        onEdit={(flag) => setOpenSheet({ type: "flag", flag })}
+      />
+    ),
+  };
+
+  return (
+    <>
+      {isTwoPane ? (
+        <TwoColumnProfile {...layoutProps} />
+      ) : (
+        <OneColumnProfile {...layoutProps} section={section} onChangeSection={setSection} />
+      )}
+      {openSheet?.type === "menu" && (
+        <MenuSheet title={profile.name} items={menuItems} onClose={closeSheet} />
+      )}
+      {openSheet?.type === "scores" && <ScoresSheet profileId={profile.id} onClose={closeSheet} />}
+      {openSheet?.type === "flag" && (
+        <FlagSheet profileId={profile.id} flag={openSheet.flag} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { navigateBack } from "@/components/navigate-back";
+import { restoreProfile } from "@/db/deleted-profiles";
+import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
+import { updateRecord } from "@/db/records";
+import { getChangedFields } from "@/domain/changed-fields";
+import type { Profile } from "@/domain/profile";
+import type { ProfileDetails } from "@/domain/profile-form";
+
+import { MissingProfileScreen } from "../MissingProfileScreen";
+import { useProfileOverviewQuery } from "../use-profile-overview-query";
+import { ProfileForm } from "./ProfileForm";
+
+export function EditProfileScreen(): ReactNode {
+  const { id, focus } = useLocalSearchParams<{ id: string; focus?: string }>();
+  const query = useProfileOverviewQuery(id);
+
+  // The form keeps the profile as first read, so that a sync can neither reset nor close it.
+  const [initialProfile, setInitialProfile] = useState<Profile | null>(null);
+  if (!initialProfile && query.data) setInitialProfile(query.data.profile);
+
+  return initialProfile ? (
+    <ProfileEditor initialProfile={initialProfile} focusedField={focus} />
+  ) : (
+    <MissingProfileScreen query={query} />
+  );
+}
+
+function ProfileEditor({
+  initialProfile,
+  focusedField,
+}: {
+  initialProfile: Profile;
+  focusedField?: string;
+}): ReactNode {
+  const mutation = useDatabaseMutation(async (transaction, details: ProfileDetails) => {
+    // Saving is the newer action when another device deleted the profile meanwhile.
+    await restoreProfile(transaction, initialProfile.id);
+    await updateRecord(transaction, "profiles", initialProfile.id, getChangedFields(initialProfile, details));
+  });
+  return (
+    <ProfileForm
+      storedProfile={initialProfile}
+      focusedField={focusedField}
+      mutation={mutation}
+      onSaved={navigateBack}
+    />
+  );
+}

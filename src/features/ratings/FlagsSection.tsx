@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { ListCard } from "@/components/ListCard";
+import { SectionHeader } from "@/components/SectionHeader";
+import { Touchable } from "@/components/Touchable";
+import type { Flag } from "@/domain/flag";
+import { useToday } from "@/services/use-today";
+
+import { FlagRow } from "./FlagRow";
+
+interface FlagsSectionProps {
+  flags: Flag[];
+  onAdd(): void;
+  onEdit(flag: Flag): void;
+}
+
+export function FlagsSection({ flags, onAdd, onEdit }: FlagsSectionProps): ReactNode {
+  const today = useToday();
+  const hasFlags = flags.length > 0;
+  return (
+    <>
+      <SectionHeader
+        title="Flags"
+        action={hasFlags ? { label: "Add", accessibilityLabel: "Add a flag", onPress: onAdd } : undefined}
+      />
+      {hasFlags ? (
+        <ListCard>
+          {flags.map((flag) => (
+            <Touchable key={flag.id} accessibilityHint="Edits this flag" onPress={() => onEdit(flag)}>
+              <FlagRow flag={flag} today={today} />
+            </Touchable>
+          ))}
+        </ListCard>
+      ) : (
+        <Card>
+          <AppText color="textSecondary">Note the good signs, and the ones that gave you pause.</AppText>
+          <Button variant="secondary" icon="flag-outline" label="Add a flag" onPress={onAdd} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { ProgressBar } from "@/components/ProgressBar";
+import { MAX_SCORE } from "@/domain/fields";
+import { type CriterionScore, listRatedScores } from "@/domain/rating";
+import { SPACING } from "@/theme/layout";
+
+export function ScoreBars({ scores }: { scores: CriterionScore[] }): ReactNode {
+  return (
+    <View style={styles.rows}>
+      {listRatedScores(scores).map(({ criterionId, name, score }) => (
+        <View key={criterionId} accessible style={styles.row}>
+          <AppText style={styles.name}>{name}</AppText>
+          <ProgressBar fraction={score / MAX_SCORE} style={styles.bar} />
+          <AppText variant="subheading" align="right" style={styles.score}>
+            {score}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: 6 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+  bar: { width: "42%" },
+  score: { minWidth: 22 },
+});
