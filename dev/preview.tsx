@@ -1,0 +1,16 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "@/App";
+
+import { mountControlPanel } from "./controls/control-panel";
+import { registerDemoActions } from "./demo/demo-actions";
+import { createPreviewServices } from "./stand-ins/preview-services";
+
+async function startPreview(): Promise<void> {
+  const services = await createPreviewServices();
+  registerDemoActions(services);
+  mountControlPanel();
+  registerRootComponent(() => <App services={services} />);
+}
+
+void startPreview();
