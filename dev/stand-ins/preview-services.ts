@@ -10,6 +10,7 @@ import { createArchiveStandIns } from "./archive-stand-ins";
 import { createCallStandIns } from "./call-stand-ins";
 import { createGeoStandIns } from "./geo-stand-ins";
 import { createMediaStandIns } from "./media-stand-ins";
+import { createPasskeyStandIns } from "./passkey-stand-ins";
 import { createSecurityStandIns } from "./security-stand-ins";
 import { createWrappedStandIns } from "./wrapped-stand-ins";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
@@ -55,6 +56,7 @@ export async function createPreviewServices(): Promise<Services> {
     ...createCallStandIns(core),
     ...createGeoStandIns(core),
     ...createMediaStandIns(core),
+    ...createPasskeyStandIns(core),
     ...createSecurityStandIns(core),
     ...createWrappedStandIns(core),
   };

@@ -8,6 +8,7 @@ import { createArchiveAdapters } from "./archive-adapters";
 import { createCallAdapters } from "./call-adapters";
 import { createGeoAdapters } from "./geo-adapters";
 import { createMediaAdapters } from "./media-adapters";
+import { createPasskeyAdapters } from "./passkey-adapters";
 import { createSecurityAdapters } from "./security-adapters";
 import { createWrappedAdapters } from "./wrapped-adapters";
 import { observeAppStatus } from "./app-status";
@@ -44,6 +45,7 @@ export function createNativeServices(): Services {
     ...createCallAdapters(core),
     ...createGeoAdapters(core),
     ...createMediaAdapters(core),
+    ...createPasskeyAdapters(core),
     ...createSecurityAdapters(core),
     ...createWrappedAdapters(core),
   };

@@ -6,6 +6,7 @@ import type { ArchiveServices } from "./archive-services";
 import type { CallServices } from "./call-services";
 import type { GeoServices } from "./geo-services";
 import type { MediaServices } from "./media-services";
+import type { PasskeyServices } from "./passkey-services";
 import type { SecurityServices } from "./security-services";
 import type { WrappedServices } from "./wrapped-services";
 import type { Cipher } from "./cipher";
@@ -46,5 +47,6 @@ export type Services = CoreServices &
   CallServices &
   GeoServices &
   MediaServices &
+  PasskeyServices &
   SecurityServices &
   WrappedServices;

@@ -11,6 +11,7 @@ import { createArchiveFakes } from "./archive-fakes";
 import { createCallFakes } from "./call-fakes";
 import { createGeoFakes } from "./geo-fakes";
 import { createMediaFakes } from "./media-fakes";
+import { createPasskeyFakes } from "./passkey-fakes";
 import { createSecurityFakes } from "./security-fakes";
 import { createWrappedFakes } from "./wrapped-fakes";
 import { nodeCipher } from "./cipher";
@@ -55,6 +56,7 @@ export function createFakeServices({ clock = { now: () => Date.now() } } = {}) {
     ...createCallFakes(core),
     ...createGeoFakes(core),
     ...createMediaFakes(core),
+    ...createPasskeyFakes(core),
     ...createSecurityFakes(core),
     ...createWrappedFakes(core),
   } satisfies Services;

@@ -1,0 +1,6 @@
+import type { PasskeyServices } from "@/services/passkey-services";
+import type { CoreServices } from "@/services/services";
+
+export function createPasskeyAdapters(_core: CoreServices): PasskeyServices {
+  return {};
+}
