@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { idSchema, timestampSchema, utcOffsetSchema } from "./fields";
 
+export const MAX_VIDEO_BYTES = 200 * 1024 * 1024;
+
 export const mediaFieldsSchema = z.object({
   profileId: idSchema,
   type: z.enum(["photo", "video", "screenshot"]),
@@ -21,3 +23,17 @@ export const mediaFieldsSchema = z.object({
 
 export type MediaFields = z.infer<typeof mediaFieldsSchema>;
 export type Media = MediaFields & { id: string };
+export type MediaType = Media["type"];
+
+/** Relative to the documents directory, and null while this device lacks the file. */
+export interface MediaPaths {
+  localUri: string | null;
+  thumbnailUri: string | null;
+}
+
+/** What a grid or the viewer needs of a media row. */
+export type MediaItem = MediaPaths &
+  Pick<
+    Media,
+    "id" | "profileId" | "type" | "width" | "height" | "durationMs" | "capturedAt" | "utcOffsetMinutes"
+  >;
