@@ -8,3 +8,5 @@ export const earnedBadgeFieldsSchema = z.object({
   utcOffsetMinutes: utcOffsetSchema,
   sourceDateId: idSchema.nullable(),
 });
+
+export type EarnedBadge = z.infer<typeof earnedBadgeFieldsSchema>;

@@ -6,7 +6,9 @@ export const ACHIEVEMENT_TABLES = `
     code TEXT NOT NULL,
     earnedAt INTEGER NOT NULL,
     utcOffsetMinutes INTEGER NOT NULL,
-    sourceDateId TEXT
+    sourceDateId TEXT,
+    -- Device-only, so a badge that arrives by sync or restore is not celebrated.
+    isCelebrationPending INTEGER NOT NULL DEFAULT 0
   );
 
   -- A saved year is written once and never edited, so it syncs apart from the other tables.
