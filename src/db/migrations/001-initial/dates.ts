@@ -15,7 +15,8 @@ export const DATE_TABLES = `
     notes TEXT NOT NULL
   );
   CREATE INDEX date_entries_by_profile ON date_entries (profileId, deletedAt, status, startAt, utcOffsetMinutes);
-  CREATE INDEX date_entries_by_day ON date_entries (localDay);
+  CREATE INDEX date_entries_by_day ON date_entries (localDay, deletedAt, status, profileId);
+  CREATE INDEX planned_date_entries ON date_entries (startAt) WHERE status = 'planned' AND deletedAt IS NULL;
 
   CREATE TABLE places (
     ${SYNC_COLUMNS},

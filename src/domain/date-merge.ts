@@ -1,0 +1,45 @@
+import { getChangedFields } from "./changed-fields";
+import { type DateDetails, isOnFutureDay } from "./date-entry";
+import { MAX_NOTES_LENGTH } from "./fields";
+
+interface Versions<Value> {
+  /** As the editor first read it. */
+  initial: Value;
+  edited: Value;
+  /** As stored now, after any sync that ran while the editor was open. */
+  stored: Value;
+}
+
+function isShallowEqual<Value extends object>(first: Value | null, second: Value | null): boolean {
+  return first && second ? Object.keys(getChangedFields(first, second)).length === 0 : first === second;
+}
+
+/** When both sides changed the notes, what the other device wrote is appended, up to MAX_NOTES_LENGTH. */
+function mergeNotes({ initial, edited, stored }: Versions<string>): string {
+  if (edited === initial) return stored;
+  const storedAddition = (stored.startsWith(initial) ? stored.slice(initial.length) : stored).trim();
+  if (edited.includes(storedAddition)) return edited;
+  return `${edited}\n\n${storedAddition}`.trim().slice(0, MAX_NOTES_LENGTH);
+}
+
+/** A three-way merge: a field that the user changed takes the edited value, and any other keeps the stored one. */
+export function mergeDateDetails(
+  { initial, edited, stored }: Versions<DateDetails>,
+  now: number,
+): DateDetails {
+  const merged: DateDetails = {
+    person: edited.person.id === initial.person.id ? stored.person : edited.person,
+    status: edited.status === initial.status ? stored.status : edited.status,
+    start: isShallowEqual(edited.start, initial.start) ? stored.start : edited.start,
+    place: isShallowEqual(edited.place, initial.place) ? stored.place : edited.place,
+    rating: edited.rating === initial.rating ? stored.rating : edited.rating,
+    notes: mergeNotes({ initial: initial.notes, edited: edited.notes, stored: stored.notes }),
+    reminderLeadMinutes:
+      edited.reminderLeadMinutes === initial.reminderLeadMinutes
+        ? stored.reminderLeadMinutes
+        : edited.reminderLeadMinutes,
+  };
+  // One side moved the date to a future day and the other marked it as done. The edited pair is the newer one.
+  const isContradictory = merged.status === "done" && isOnFutureDay(merged.start, now);
+  return isContradictory ? { ...merged, status: edited.status, start: edited.start } : merged;
+}
