@@ -1,3 +1,4 @@
+import { markBadgesCelebrated } from "@/db/badges";
 import type { Transaction } from "@/db/database";
 import { saveDateEntry } from "@/db/date-entries";
 import { MINUTE_MS } from "@/domain/local-time";
@@ -52,4 +53,5 @@ export async function addDemoDates(
       },
     );
   }
+  await markBadgesCelebrated(transaction);
 }
