@@ -1,6 +1,8 @@
 import type { AccountServices } from "@/services/account-services";
 import type { CoreServices } from "@/services/services";
 
-export function createAccountStandIns(_core: CoreServices): AccountServices {
-  return {};
+import { createBrowserApiClient } from "./api-client";
+
+export function createAccountStandIns(core: CoreServices): AccountServices {
+  return { apiClient: createBrowserApiClient(core) };
 }

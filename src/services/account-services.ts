@@ -1,1 +1,5 @@
-export type AccountServices = object;
+import type { ApiClient } from "./api-client";
+
+export interface AccountServices {
+  apiClient: ApiClient;
+}

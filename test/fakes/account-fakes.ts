@@ -1,6 +1,8 @@
-import type { AccountServices } from "@/services/account-services";
 import type { CoreServices } from "@/services/services";
 
-export function createAccountFakes(_core: CoreServices): AccountServices {
-  return {};
+import { createFakeApiClient, createFakeNetwork } from "./api-client";
+
+export function createAccountFakes(core: CoreServices) {
+  const network = createFakeNetwork();
+  return { network, apiClient: createFakeApiClient(core, network) };
 }

@@ -1,5 +1,14 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+
+import { useDatabase } from "@/db/hooks/database-context";
+import { useServices } from "@/services/services-context";
+import { SyncEngineContext } from "@/sync/hooks/sync-engine-context";
+import { createSyncEngine } from "@/sync/sync-engine";
 
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
-  return children; // PENDING
+  const services = useServices();
+  const database = useDatabase();
+  const [engine] = useState(() => createSyncEngine(services, database));
+
+  return <SyncEngineContext value={engine}>{children}</SyncEngineContext>;
 }
