@@ -1,4 +1,4 @@
-import { act, cleanup, configure, fireEvent, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, configure, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
@@ -31,7 +31,7 @@ export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
 /** Launches the app on its real routes. Calling it again with the same device is a restart. */
 export async function renderApp({ services }: TestDevice, initialUrl = "/", windowSize = PHONE_WINDOW) {
-  cleanup();
+  await cleanupAsync();
   await resizeWindow(windowSize);
   const app = renderRouter("src/app", {
     initialUrl,

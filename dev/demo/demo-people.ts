@@ -98,7 +98,7 @@ export const DEMO_PEOPLE: DemoPerson[] = [
     },
     scores: [7, 9, 7, 8],
     flags: [
-      { day: -3, kind: "green", text: "Asks real questions" },
+      { day: -7, kind: "green", text: "Asks real questions" },
       { day: -75, kind: "red", text: "Work always comes first" },
     ],
     dates: [
@@ -107,7 +107,7 @@ export const DEMO_PEOPLE: DemoPerson[] = [
       { day: -75, hour: 19, place: "Osteria Nove", rating: 7, notes: "Two work calls, great pasta." },
       { day: -12, hour: 15, place: "City Art Museum", rating: 8, notes: "One painting, forty minutes." },
       {
-        day: -3,
+        day: -7,
         hour: 10,
         place: "Little Owl Coffee",
         rating: 8,

@@ -151,5 +151,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));

@@ -9,7 +9,7 @@ import { GlassFill } from "./GlassFill";
 import { GlossyCircle } from "./GlossyCircle";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
-import { TAB_BAR_HEIGHT, useScreenPadding } from "./use-screen-padding";
+import { TAB_BAR_HEIGHT, TAB_BAR_MAX_WIDTH, useScreenPadding } from "./use-screen-padding";
 
 export interface Tab {
   routeName: string;
@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   bar: {
     width: "100%",
-    maxWidth: 380,
+    maxWidth: TAB_BAR_MAX_WIDTH,
     height: TAB_BAR_HEIGHT,
     flexDirection: "row",
     alignItems: "center",

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING, useIsTwoPane } from "@/theme/layout";
 
 export const TAB_BAR_HEIGHT = 64;
+export const TAB_BAR_MAX_WIDTH = 380;
 
 interface ScreenPadding {
   top: number;

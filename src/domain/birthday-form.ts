@@ -29,6 +29,11 @@ function parseWholeNumber(text: string): number {
   return /^\d+$/.test(text) ? Number(text) : NaN;
 }
 
+function listPossibleYears(yearText: string): number[] {
+  if (/^\d{2}$/.test(yearText)) return [1900 + Number(yearText), 2000 + Number(yearText)];
+  return /^\d{4}$/.test(yearText) ? [Number(yearText)] : [];
+}
+
 function isAllowedAge(age: number): boolean {
   return age >= MIN_AGE && age <= MAX_AGE;
 }
@@ -50,9 +55,7 @@ function parseBirthFields(input: BirthdayInput, today: LocalDay): BirthFields | 
   const fields = { birthMonth: month, birthDay: day, birthYear: null, zodiac: getZodiacSign({ month, day }) };
   if (input.year === "") return fields;
 
-  const typedYear = parseWholeNumber(input.year);
-  const possibleYears = input.year.length === 2 ? [1900 + typedYear, 2000 + typedYear] : [typedYear];
-  const [year, otherYear] = possibleYears.filter((year) =>
+  const [year, otherYear] = listPossibleYears(input.year).filter((year) =>
     isAllowedAge(countFullYears({ year, month, day }, today)),
   );
   if (year === undefined)

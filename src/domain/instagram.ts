@@ -2,7 +2,7 @@ import { cleanPastedText } from "./pasted-text";
 
 const HANDLE_PATTERN = /^(?!\.)(?!.*\.\.)[a-z0-9._]{1,30}(?<!\.)$/;
 const PROFILE_LINK_PATTERN =
-  /(?:^|\s)(?:https?:\/\/)?(?:www\.|m\.)?(?:instagram\.com|instagr\.am)\/(?:_u\/|stories\/)?@?([^/?#\s]*)/;
+  /(?:^|\s)(?:https?:\/\/)?(?:www\.|m\.)?(?:instagram\.com|instagr\.am)(?:\/|$)(?:_u\/|stories\/)?@?([^/?#\s]*)/;
 
 /** First path segments of Instagram links that do not name a profile. */
 const RESERVED_SEGMENTS = new Set([

@@ -13,3 +13,11 @@ const TWO_PANE_MIN_WIDTH = 700;
 export function useIsTwoPane(): boolean {
   return useWindowDimensions().width >= TWO_PANE_MIN_WIDTH;
 }
+
+const NARROW_MAX_WIDTH = 360;
+
+/** True on a small phone, and on any phone with large text. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_MAX_WIDTH;
+}

@@ -6,16 +6,17 @@ import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { createInstagramUrl, createPhoneUrl } from "@/domain/contact";
 import type { Profile } from "@/domain/profile";
-import { SPACING } from "@/theme/layout";
+import { SPACING, useIsNarrow } from "@/theme/layout";
 
 import { useOpenContactUrl } from "./use-open-contact-url";
 
 export function ProfileActions({ profile: { id, phone, instagram } }: { profile: Profile }): ReactNode {
   const openUrl = useOpenContactUrl();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.actions}>
       <Button
-        icon="add"
+        icon={isNarrow ? undefined : "add"}
         label="Add a date"
         onPress={() => router.push(`/dates/new?profileId=${id}`)}
         style={styles.primaryButton}
@@ -49,6 +50,6 @@ export function ProfileActions({ profile: { id, phone, instagram } }: { profile:
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   primaryButton: { flexGrow: 1, flexShrink: 1 },
 });

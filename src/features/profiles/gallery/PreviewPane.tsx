@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { useScreenPadding } from "@/components/use-screen-padding";
+import { TAB_BAR_MAX_WIDTH, useScreenPadding } from "@/components/use-screen-padding";
 
 import { ProfilePreview } from "./ProfilePreview";
 
@@ -17,8 +17,10 @@ export function PreviewPane({
   onOpen(profileId: string): void;
 }): ReactNode {
   const padding = useScreenPadding();
+  const spaceBesideTabBar = (useWindowDimensions().width - TAB_BAR_MAX_WIDTH) / 2;
+  const isBesideTabBar = spaceBesideTabBar > PREVIEW_PANE_WIDTH + padding.horizontal;
   return (
-    <Card style={[styles.pane, { marginBottom: padding.bottom }]}>
+    <Card style={[styles.pane, { marginBottom: isBesideTabBar ? padding.bottomInset : padding.bottom }]}>
       <ScrollView showsVerticalScrollIndicator={false}>
         <ProfilePreview profileId={profileId} />
       </ScrollView>
