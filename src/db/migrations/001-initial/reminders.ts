@@ -12,4 +12,5 @@ export const REMINDER_TABLES = `
   );
   CREATE INDEX reminders_by_profile ON reminders (profileId);
   CREATE INDEX reminders_by_date ON reminders (dateId) WHERE dateId IS NOT NULL;
+  CREATE INDEX reminders_by_time ON reminders (done, fireAt) WHERE deletedAt IS NULL;
 `;
