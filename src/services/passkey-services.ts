@@ -1,1 +1,5 @@
-export type PasskeyServices = object;
+import type { Passkeys } from "./passkeys";
+
+export interface PasskeyServices {
+  passkeys: Passkeys;
+}

@@ -1,6 +1,8 @@
-import type { PasskeyServices } from "@/services/passkey-services";
 import type { CoreServices } from "@/services/services";
 
-export function createPasskeyFakes(_core: CoreServices): PasskeyServices {
-  return {};
+import { createSoftwarePasskeys, type CredentialProvider } from "../../dev/passkeys/software-passkeys";
+
+export function createPasskeyFakes(_core: CoreServices) {
+  const credentialProvider: CredentialProvider = { credentials: [], prfSupport: "full", errorReason: null };
+  return { credentialProvider, passkeys: createSoftwarePasskeys(credentialProvider) };
 }
