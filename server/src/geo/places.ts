@@ -28,6 +28,8 @@ export interface IndexedPlace extends Place {
 }
 
 const BATCH_SIZE = 2000;
+// "Hauptstraße" and "l'Église" are also typed as two words.
+const COMPOUND_BOUNDARY_PATTERN = /(?<=\p{L}{3})(?=(stra(ß|ss)e|gasse|platz|allee|weg)$)|['’](?=\p{L}{3})/gu;
 
 const INSERT_PLACES_SQL = `
   WITH input AS MATERIALIZED (
@@ -55,10 +57,7 @@ const INSERT_PLACES_SQL = `
 
 function serializePlace({ postcodes, contextText, ...place }: IndexedPlace): object {
   const postcodeTerms = postcodes.map(splitWords).flatMap((words) => [...words, words.join("")]);
-  // A compound such as "Hauptstraße" is also typed as two words.
-  const compoundTerms = splitWords(
-    place.name.replace(/(?<=\p{L}{3})(stra(ß|ss)e|gasse|platz|allee|weg)$/u, " $1"),
-  );
+  const compoundTerms = splitWords(place.name.replace(COMPOUND_BOUNDARY_PATTERN, " "));
   const nameTerms = [...new Set([...splitWords(place.name), ...compoundTerms, ...postcodeTerms])].filter(
     Boolean,
   );
