@@ -2,12 +2,67 @@ import { createTestDatabase } from "@test/database";
 import { addDateEntry, addFlag, addProfile } from "@test/factories/journal";
 import { TEST_START_TIME } from "@test/fakes/clock";
 
+import { DEFAULT_GALLERY_VIEW, EMPTY_FILTER } from "@/domain/gallery";
+
 import { listCriteria } from "./criteria";
-import { listGalleryProfiles, searchProfiles } from "./gallery";
+import { listGalleryCards } from "./gallery";
 import { saveScore } from "./ratings";
 import { deleteRecord } from "./records";
 
-describe("searchProfiles", () => {
+function listCards(database, view = {}) {
+  return listGalleryCards(database, { ...DEFAULT_GALLERY_VIEW, ...view }, TEST_START_TIME);
+}
+
+async function listNames(database, view) {
+  return (await listCards(database, view)).map(({ name }) => name);
+}
+
+async function addRatedProfile(database, profile, scores) {
+  const profileId = await addProfile(database, profile);
+  const criteria = await listCriteria(database);
+  for (const [index, score] of scores.entries()) {
+    await database.runTransaction((transaction) =>
+      saveScore(transaction, { profileId, criterionId: criteria[index].id, score }),
+    );
+  }
+}
+
+describe("sorting and filtering", () => {
+  async function createJournal() {
+    const database = await createTestDatabase();
+    await addRatedProfile(database, { name: "Theo", createdAt: 3, notes: "Knows Maya" }, [0]);
+    await addRatedProfile(database, { name: "Álvaro", createdAt: 2 }, []);
+    await addRatedProfile(database, { name: "Maya", createdAt: 1 }, [9, 9, 9, 8]);
+    return database;
+  }
+
+  it.each([
+    ["recent", ["Theo", "Álvaro", "Maya"]],
+    ["score", ["Maya", "Theo", "Álvaro"]],
+    ["name", ["Álvaro", "Maya", "Theo"]],
+  ])("sorts by %s", async (sort, expectedNames) => {
+    expect(await listNames(await createJournal(), { sort })).toEqual(expectedNames);
+  });
+
+  it("sorts before it cuts the page", async () => {
+    expect(await listNames(await createJournal(), { sort: "score", maxCardCount: 1 })).toEqual(["Maya"]);
+  });
+
+  it("puts a name match before a match in the notes", async () => {
+    expect(await listNames(await createJournal(), { searchText: "maya" })).toEqual(["Maya", "Theo"]);
+  });
+
+  it.each([
+    ["leaves unrated people out", { min: 0, max: 49 }, "Theo"],
+    ["uses the rounded percentage", { min: 88, max: 100 }, "Maya"],
+  ])("a score range %s", async (_title, range, expectedName) => {
+    expect(
+      await listNames(await createJournal(), { filter: { ...EMPTY_FILTER, scoreRanges: [range] } }),
+    ).toEqual([expectedName]);
+  });
+});
+
+describe("search", () => {
   it.each([
     ["alvaro", "Álvaro"],
     ["soren", "Søren"],
@@ -17,9 +72,9 @@ describe("searchProfiles", () => {
   ])("finds %j in the name %s", async (query, name) => {
     const database = await createTestDatabase();
     await addProfile(database, { name: "Maya" });
-    const profileId = await addProfile(database, { name });
+    await addProfile(database, { name });
 
-    expect(await searchProfiles(database, query)).toEqual(new Map([[profileId, { matchedText: null }]]));
+    expect(await listCards(database, { searchText: query })).toMatchObject([{ name, matchedText: null }]);
   });
 
   it.each([
@@ -30,7 +85,7 @@ describe("searchProfiles", () => {
     await addProfile(database, { notes: matchingNotes });
     await addProfile(database, { notes: otherNotes });
 
-    expect([...(await searchProfiles(database, query)).values()]).toEqual([{ matchedText: matchingNotes }]);
+    expect(await listCards(database, { searchText: query })).toMatchObject([{ matchedText: matchingNotes }]);
   });
 
   it.each([
@@ -41,9 +96,9 @@ describe("searchProfiles", () => {
     const profileId = await addProfile(database);
     await addChild(database, profileId, { [field]: "Didn’t text back" });
 
-    expect((await searchProfiles(database, "didn't")).get(profileId)).toEqual({
-      matchedText: "Didn’t text back",
-    });
+    expect(await listCards(database, { searchText: "didn't" })).toMatchObject([
+      { matchedText: "Didn’t text back" },
+    ]);
   });
 
   it("ignores a deleted flag", async () => {
@@ -51,18 +106,18 @@ describe("searchProfiles", () => {
     const flagId = await addFlag(database, await addProfile(database), { text: "Late" });
     await database.runTransaction((transaction) => deleteRecord(transaction, "flags", flagId));
 
-    expect((await searchProfiles(database, "late")).size).toBe(0);
+    expect(await listCards(database, { searchText: "late" })).toEqual([]);
   });
 });
 
-describe("listGalleryProfiles", () => {
+describe("a card", () => {
   it("counts only done dates", async () => {
     const database = await createTestDatabase();
     const profileId = await addProfile(database);
     for (const status of ["done", "planned", "cancelled"])
       await addDateEntry(database, profileId, { status });
 
-    expect(await listGalleryProfiles(database, TEST_START_TIME)).toMatchObject([{ doneDateCount: 1 }]);
+    expect(await listCards(database)).toMatchObject([{ doneDateCount: 1 }]);
   });
 
   it("leaves a deleted criterion's score out of the compatibility", async () => {
@@ -75,6 +130,6 @@ describe("listGalleryProfiles", () => {
       await deleteRecord(transaction, "criteria", deletedCriterion.id);
     });
 
-    expect(await listGalleryProfiles(database, TEST_START_TIME)).toMatchObject([{ compatibility: 90 }]);
+    expect(await listCards(database)).toMatchObject([{ compatibility: 90 }]);
   });
 });

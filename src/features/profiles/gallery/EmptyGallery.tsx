@@ -53,7 +53,14 @@ function SampleCard({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: "center", paddingBottom: SPACING.xl },
+  container: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: 480,
+    alignSelf: "center",
+    justifyContent: "center",
+    paddingBottom: SPACING.xl,
+  },
   illustration: { height: 124, marginTop: SPACING.lg, alignItems: "center" },
   card: {
     position: "absolute",

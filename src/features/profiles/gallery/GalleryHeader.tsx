@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { IconButton } from "@/components/IconButton";
 import { type MenuItem, MenuSheet } from "@/components/MenuSheet";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import type { GalleryProfile } from "@/domain/gallery";
+import type { JournalTotals } from "@/db/gallery";
 import { formatCount, joinDetails } from "@/domain/text-format";
 
 const ADD_ITEMS: MenuItem[] = [
@@ -22,13 +22,12 @@ const ADD_ITEMS: MenuItem[] = [
   },
 ];
 
-export function GalleryHeader({ profiles }: { profiles: GalleryProfile[] }): ReactNode {
+export function GalleryHeader({ profileCount, doneDateCount }: JournalTotals): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const hasProfiles = profiles.length > 0;
-  const dateCount = profiles.reduce((sum, { doneDateCount }) => sum + doneDateCount, 0);
+  const hasProfiles = profileCount > 0;
   const totals = joinDetails([
-    formatCount(profiles.length, "person", "people"),
-    formatCount(dateCount, "date"),
+    formatCount(profileCount, "person", "people"),
+    formatCount(doneDateCount, "date"),
   ]);
 
   return (

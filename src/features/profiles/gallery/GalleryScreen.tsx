@@ -2,28 +2,25 @@ import type { ReactNode } from "react";
 
 import { QueryContent } from "@/components/QueryContent";
 import { ScreenContainer } from "@/components/ScreenContainer";
-import { useToday } from "@/services/use-today";
+import { readJournalTotals } from "@/db/gallery";
+import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 
 import { EmptyGallery } from "./EmptyGallery";
-import { useGalleryQuery } from "./gallery-queries";
 import { GalleryBrowser } from "./GalleryBrowser";
 import { GalleryHeader } from "./GalleryHeader";
 
 export function GalleryScreen(): ReactNode {
-  const today = useToday();
-  const query = useGalleryQuery(today);
-  const hasProfiles = !!query.data?.length;
+  const query = useDatabaseQuery(["journalTotals"], readJournalTotals);
+  const { profileCount = 0, doneDateCount = 0 } = query.data ?? {};
 
   return (
     <ScreenContainer
-      header={<GalleryHeader profiles={query.data ?? []} />}
-      isScrollable={!hasProfiles}
-      isFullWidth={hasProfiles}
+      header={<GalleryHeader profileCount={profileCount} doneDateCount={doneDateCount} />}
+      isScrollable={profileCount === 0}
+      isFullWidth
     >
       <QueryContent query={query}>
-        {(profiles) =>
-          hasProfiles ? <GalleryBrowser profiles={profiles} today={today} /> : <EmptyGallery />
-        }
+        {() => (profileCount === 0 ? <EmptyGallery /> : <GalleryBrowser />)}
       </QueryContent>
     </ScreenContainer>
   );

@@ -8,15 +8,15 @@ import { Portrait } from "@/components/Portrait";
 import { Touchable } from "@/components/Touchable";
 import { formatCompatibility } from "@/domain/compatibility";
 import { formatStartDay } from "@/domain/date-format";
-import type { GalleryProfile } from "@/domain/gallery";
+import type { GalleryCard } from "@/domain/gallery";
 import type { LocalDay } from "@/domain/local-time";
 import { formatCount, joinDetails } from "@/domain/text-format";
 import { formatZodiacSign } from "@/domain/zodiac";
 import { RADII, SPACING } from "@/theme/layout";
 import { createThemedStyles } from "@/theme/theme-context";
 
-interface ProfileCardProps {
-  profile: GalleryProfile;
+/** Flat, so that `memo` skips a card whose values did not change when the list is read again. */
+interface ProfileCardProps extends Omit<GalleryCard, "matchedText"> {
   today: LocalDay;
   searchSnippet: string | null;
   isSelected: boolean;
@@ -27,12 +27,12 @@ interface ProfileCardProps {
 export const CARD_MARGIN = 6;
 
 export const ProfileCard = memo(function ProfileCard({
-  profile,
   today,
   searchSnippet,
   isSelected,
   onPress,
   onLongPress,
+  ...profile
 }: ProfileCardProps): ReactNode {
   const styles = useStyles();
   const { id, name, zodiac, compatibility, greenFlagCount, redFlagCount, nextDateWallClock } = profile;

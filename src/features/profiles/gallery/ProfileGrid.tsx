@@ -1,67 +1,64 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, ReactNode, Ref } from "react";
+import type { ReactNode, Ref } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useScreenPadding } from "@/components/use-screen-padding";
-import type { GalleryProfile } from "@/domain/gallery";
+import type { GalleryCard } from "@/domain/gallery";
 import type { LocalDay } from "@/domain/local-time";
 import { createSearchSnippet } from "@/domain/search";
 
-import type { SearchResult } from "./gallery-queries";
 import { CARD_MARGIN, ProfileCard } from "./ProfileCard";
+import type { GalleryPage } from "./use-gallery-query";
 
 interface ProfileGridProps {
-  profiles: GalleryProfile[];
-  searchResult: SearchResult | null;
+  page: GalleryPage;
   selectedProfileId: string | undefined;
   today: LocalDay;
   width: number;
-  emptyState: ReactElement;
+  emptyState: ReactNode;
   onPressProfile(profileId: string): void;
   onLongPressProfile(profileId: string): void;
-  ref: Ref<FlashListRef<GalleryProfile>>;
+  onEndReached(): void;
+  ref: Ref<FlashListRef<GalleryCard>>;
 }
 
 const PREFERRED_CARD_WIDTH = 180;
 
 export function ProfileGrid({
-  profiles,
-  searchResult,
+  page,
   selectedProfileId,
   today,
   width,
   emptyState,
   onPressProfile,
   onLongPressProfile,
+  onEndReached,
   ref,
 }: ProfileGridProps): ReactNode {
   const padding = useScreenPadding();
   const { fontScale } = useWindowDimensions();
   const columnCount = Math.max(1, Math.round(width / (PREFERRED_CARD_WIDTH * Math.max(1, fontScale))));
 
-  function getSnippet(profileId: string): string | null {
-    const matchedText = searchResult?.matches.get(profileId)?.matchedText;
-    return searchResult && matchedText ? createSearchSnippet(matchedText, searchResult.query) : null;
-  }
-
   return (
     <View style={{ flex: 1, marginHorizontal: -CARD_MARGIN }}>
       <FlashList
         ref={ref}
-        data={profiles}
+        data={page.cards}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+        renderItem={({ item: { matchedText, ...card } }) => (
           <ProfileCard
-            profile={item}
+            {...card}
             today={today}
-            searchSnippet={getSnippet(item.id)}
-            isSelected={item.id === selectedProfileId}
+            searchSnippet={matchedText && createSearchSnippet(matchedText, page.searchText)}
+            isSelected={card.id === selectedProfileId}
             onPress={onPressProfile}
             onLongPress={onLongPressProfile}
           />
         )}
         ListEmptyComponent={<View style={{ margin: CARD_MARGIN }}>{emptyState}</View>}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={3}
         // Sorting reorders the cards, and the list would scroll to follow the first visible one.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
