@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { type ReactNode, useState } from "react";
 
 import { type Tab, TabBar } from "@/components/TabBar";
+import { useReminderTaps } from "@/features/reminders/use-reminder-taps";
 
 import { QuickActionsSheet } from "./QuickActionsSheet";
 
@@ -14,6 +15,8 @@ const TABS: Tab[] = [
 
 export function TabsLayout(): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useReminderTaps();
+
   return (
     <>
       <Tabs
