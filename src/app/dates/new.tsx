@@ -1,0 +1,1 @@
+export { NewDateScreen as default } from "@/features/dates/editor/NewDateScreen";

@@ -1,0 +1,1 @@
+export { ProfileDatesScreen as default } from "@/features/dates/ProfileDatesScreen";
