@@ -1,10 +1,10 @@
 import type { Database, Reader, Transaction } from "@/db/database";
-import { findWrappedKey, hasWrappedKeys, listWrappedKeys } from "@/db/file-keys";
+import { deleteLocalMediaRow, findWrappedKey, hasWrappedKeys } from "@/db/file-keys";
 import { readSetting, writeSetting } from "@/db/settings";
 import { KEY_STATE_SETTING, type KeyState } from "@/domain/key-state";
 
 import { type FileKey, unwrapFileKey, wrapFileKey } from "./file-key";
-import { rewrapFileKeys } from "./rewrap-file-keys";
+import { listUnreadableMediaIds, rewrapFileKeys } from "./rewrap-file-keys";
 import { generateRootSecret, type RootSecret } from "./root-secret";
 import { deleteSecretsExcept, type KeyServices, loadSecret, storeSecret } from "./secret-storage";
 
@@ -68,12 +68,7 @@ export function createKeyRing(database: Database, services: KeyServices): KeyRin
     const { activeSecret, missingSecretId, isSecretDisclosed } = await readKeys(reader);
     if (missingSecretId === null || !(await hasWrappedKeys(reader))) return null;
 
-    let unreadableItemCount = 0;
-    for (const row of await listWrappedKeys(reader)) {
-      if (!row.vaulted) continue;
-      if (!activeSecret || !(await unwrapFileKey(activeSecret, row.id, row.wrappedFileKey)))
-        unreadableItemCount += 1;
-    }
+    const unreadableItemCount = (await listUnreadableMediaIds(reader, activeSecret)).length;
     // Nobody can enter a code that was never shown, and without ciphertext it protects nothing.
     return isSecretDisclosed || unreadableItemCount > 0
       ? { secretId: missingSecretId, unreadableItemCount }
@@ -160,6 +155,9 @@ export function createKeyRing(database: Database, services: KeyServices): KeyRin
     async abandonMissingSecret() {
       await database.runTransaction(async (transaction) => {
         const { activeSecret } = await readKeys(transaction);
+        for (const mediaId of await listUnreadableMediaIds(transaction, activeSecret)) {
+          await deleteLocalMediaRow(transaction, mediaId);
+        }
         await activateSecret(transaction, activeSecret ?? (await generateRootSecret(cipher)));
       });
     },

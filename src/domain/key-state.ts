@@ -18,3 +18,11 @@ export const KEY_STATE_SETTING: SettingDefinition<KeyState> = {
   schema: keyStateSchema,
   defaultValue: { activeSecretId: null, missingSecretId: null, isSecretDisclosed: false },
 };
+
+/** The secret whose recovery code the Vault has shown. A new secret has a new code, which it shows again. */
+export const VAULT_INTRODUCED_SECRET_SETTING: SettingDefinition<string | null> = {
+  key: "vaultIntroducedSecretId",
+  scope: "device",
+  schema: z.string().nullable(),
+  defaultValue: null,
+};

@@ -1,0 +1,1 @@
+export { VaultSetupScreen as default } from "@/features/vault/VaultSetupScreen";

@@ -1,0 +1,101 @@
+import { useIsFocused } from "expo-router";
+import { type ReactNode, use, useEffect, useId, useRef, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ScreenCoverContext } from "@/components/screen-cover-context";
+import { showToast } from "@/components/ToastHost";
+import { createLockController, type LockedStatus } from "@/features/app-lock/lock-controller";
+import { LockPanel, UnlockButton } from "@/features/app-lock/LockPanel";
+import { UNLOCK_FAILURE_MESSAGES } from "@/features/app-lock/unlock-text";
+import { useUnlockMethod } from "@/features/app-lock/use-unlock-method";
+import type { UnlockMethod } from "@/services/authenticator";
+import { useServices } from "@/services/services-context";
+import { useObservable } from "@/services/use-observable";
+import { VAULT_GRADIENT } from "@/theme/vault-colors";
+
+import { VaultContainer } from "./VaultContainer";
+
+/** Mounts `children` only while the Vault is unlocked. It locks when it is left, covered or backgrounded. */
+export function VaultLockGate({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const method = useUnlockMethod();
+  const isCovered = use(ScreenCoverContext);
+  const isOnScreen = useIsFocused() && !isCovered;
+  const [lock] = useState(() =>
+    createLockController(services, "locked", () =>
+      services.authenticator.authenticateOwner("Unlock the Vault"),
+    ),
+  );
+  const status = useObservable(lock.status);
+  useScreenCaptureBlock(isOnScreen);
+
+  useEffect(() => lock.startAutoLock(0), [lock]);
+  useEffect(() => {
+    if (!isOnScreen) lock.lockNow();
+  }, [isOnScreen, lock]);
+
+  // Only opening the Vault prompts by itself. On a return to the app, a glance at Face ID must not reveal it.
+  const hasPrompted = useRef(false);
+  const canPrompt = isOnScreen && method !== undefined && method !== "passcode" && method !== "none";
+  useEffect(() => {
+    if (!canPrompt || hasPrompted.current) return;
+    hasPrompted.current = true;
+    void lock.requestUnlock();
+  }, [canPrompt, lock]);
+
+  if (status === "unlocked") return children;
+  return (
+    <VaultContainer>
+      {method && <LockedVault method={method} status={status} onUnlock={() => void lock.requestUnlock()} />}
+    </VaultContainer>
+  );
+}
+
+function useScreenCaptureBlock(isEnabled: boolean): void {
+  const { screenPrivacy } = useServices();
+  const key = useId();
+  useEffect(() => {
+    if (!isEnabled) return;
+    screenPrivacy
+      .blockScreenCapture(key)
+      .catch(() => showToast({ message: "Screenshots of the Vault couldn't be blocked this time." }));
+    return () => void screenPrivacy.allowScreenCapture(key);
+  }, [isEnabled, key, screenPrivacy]);
+}
+
+interface LockedVaultProps {
+  method: UnlockMethod;
+  status: LockedStatus;
+  onUnlock(): void;
+}
+
+function LockedVault({ method, status, onUnlock }: LockedVaultProps): ReactNode {
+  const { device } = useServices();
+  if (method === "none") {
+    return (
+      <LockPanel
+        icon="keypad"
+        colors={VAULT_GRADIENT}
+        title="The Vault needs a passcode"
+        message="This device has none, so anyone holding it could look inside. Set one in your device settings, then come back."
+      >
+        <Button label="Open settings" onPress={() => void device.openSystemSettings()} />
+      </LockPanel>
+    );
+  }
+
+  const defaultMessage =
+    method === "passcode"
+      ? "Face or fingerprint unlock isn't available right now. Use your device passcode instead."
+      : "What you keep here is encrypted and shows up nowhere else in the app.";
+  return (
+    <LockPanel
+      icon="lock-closed"
+      colors={VAULT_GRADIENT}
+      title="The Vault is locked"
+      message={UNLOCK_FAILURE_MESSAGES[status] ?? defaultMessage}
+    >
+      <UnlockButton method={method} status={status} onPress={onUnlock} />
+    </LockPanel>
+  );
+}
