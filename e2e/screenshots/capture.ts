@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--variants phone-light,tablet-dark] [scenario ...]
+// Usage: npm run screenshots -- [--axe] [--variants phone-light,tablet-dark] [scenario ...]
 // Writes screenshots/<scenario>/<screen>.<variant>.png, and contact sheets into screenshots/sheets/.
 import { mkdirSync, readdirSync } from "node:fs";
 import path from "node:path";
@@ -9,14 +9,21 @@ import { type Browser, chromium, type Page } from "@playwright/test";
 import { getLaunchOptions, PHONE_CONTEXT } from "../support/browser";
 import { PreviewApp } from "../support/preview-app";
 import { startPreviewServer } from "../support/preview-server";
-import type { Scenario } from "./scenario";
+import { listAccessibilityViolations } from "./accessibility";
 import { writeContactSheets } from "./contact-sheet";
+import type { Scenario } from "./scenario";
 import { applyVariant, type Variant, VARIANTS } from "./variants";
 
 const SCENARIO_DIRECTORY = path.join(__dirname, "scenarios");
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
 const QUIET_PERIOD_MS = 150;
 const MAX_POLL_COUNT = 8;
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { variants: { type: "string" }, axe: { type: "boolean" } },
+});
+const variants = VARIANTS.filter(({ name }) => values.variants?.split(",").includes(name) ?? true);
 
 /** Waits until the markup stops changing. A screen that animates forever is captured after the last poll. */
 async function waitUntilStable(page: Page) {
@@ -31,7 +38,7 @@ async function waitUntilStable(page: Page) {
   }
 }
 
-async function captureScenario(browser: Browser, baseURL: string, scenarioName: string, variants: Variant[]) {
+async function captureScenario(browser: Browser, baseURL: string, scenarioName: string) {
   const { runScenario }: { runScenario: Scenario } = await import(`./scenarios/${scenarioName}.ts`);
   const context = await browser.newContext({ ...PHONE_CONTEXT, baseURL });
   const page = await context.newPage();
@@ -55,6 +62,10 @@ async function captureScenario(browser: Browser, baseURL: string, scenarioName: 
     // A scenario's steps are written for the phone layout.
     await applyVariant(page, session, VARIANTS[0]);
     await waitUntilStable(page);
+    for (const violation of values.axe ? await listAccessibilityViolations(page) : []) {
+      console.error(`${scenarioName}/${screenName}: ${violation}`);
+      process.exitCode = 1;
+    }
   }
 
   try {
@@ -81,11 +92,6 @@ async function captureScenario(browser: Browser, baseURL: string, scenarioName: 
 }
 
 async function captureScreenshots() {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: { variants: { type: "string" } },
-  });
-  const variants = VARIANTS.filter(({ name }) => values.variants?.split(",").includes(name) ?? true);
   const scenarioNames =
     positionals.length > 0
       ? positionals
@@ -95,8 +101,7 @@ async function captureScreenshots() {
   const server = await startPreviewServer();
   const browser = await chromium.launch(getLaunchOptions());
   try {
-    for (const scenarioName of scenarioNames)
-      await captureScenario(browser, server.url, scenarioName, variants);
+    for (const scenarioName of scenarioNames) await captureScenario(browser, server.url, scenarioName);
   } finally {
     await browser.close();
     server.close();
