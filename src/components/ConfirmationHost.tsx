@@ -1,7 +1,9 @@
 import { type ReactNode, useEffect } from "react";
 import { create } from "zustand";
 
+import type { ColorScheme } from "@/theme/colors";
 import { SPACING } from "@/theme/layout";
+import { ColorSchemeContext, useTheme } from "@/theme/theme-context";
 
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -13,6 +15,8 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** For a screen that is dark in both themes. */
+  colorScheme?: ColorScheme;
 }
 
 const useConfirmationStore = create<{
@@ -24,39 +28,46 @@ function settleRequest(isConfirmed: boolean): void {
   useConfirmationStore.setState({ request: null });
 }
 
+export function cancelConfirmation(): void {
+  settleRequest(false);
+}
+
 /** Asks the user in a sheet. Resolves to false when they cancel or dismiss it. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
-  settleRequest(false);
+  cancelConfirmation();
   return new Promise((resolve) => useConfirmationStore.setState({ request: { ...confirmation, resolve } }));
 }
 
 export function ConfirmationHost(): ReactNode {
+  const { scheme } = useTheme();
   const request = useConfirmationStore((state) => state.request);
-  useEffect(() => () => settleRequest(false), []);
+  useEffect(() => cancelConfirmation, []);
   if (!request) return null;
 
   return (
-    <Sheet
-      title={request.title}
-      onClose={() => settleRequest(false)}
-      footer={
-        <>
-          <Button
-            variant={request.isDestructive ? "destructive" : "primary"}
-            label={request.confirmLabel}
-            onPress={() => settleRequest(true)}
-          />
-          <Button
-            variant="secondary"
-            label={request.cancelLabel ?? "Cancel"}
-            onPress={() => settleRequest(false)}
-          />
-        </>
-      }
-    >
-      <AppText color="textSecondary" style={{ paddingHorizontal: SPACING.xs }}>
-        {request.message}
-      </AppText>
-    </Sheet>
+    <ColorSchemeContext value={request.colorScheme ?? scheme}>
+      <Sheet
+        title={request.title}
+        onClose={cancelConfirmation}
+        footer={
+          <>
+            <Button
+              variant={request.isDestructive ? "destructive" : "primary"}
+              label={request.confirmLabel}
+              onPress={() => settleRequest(true)}
+            />
+            <Button
+              variant="secondary"
+              label={request.cancelLabel ?? "Cancel"}
+              onPress={cancelConfirmation}
+            />
+          </>
+        }
+      >
+        <AppText color="textSecondary" style={{ paddingHorizontal: SPACING.xs }}>
+          {request.message}
+        </AppText>
+      </Sheet>
+    </ColorSchemeContext>
   );
 }

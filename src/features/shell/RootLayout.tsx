@@ -12,6 +12,7 @@ import { MediaFileCleanup } from "@/features/media/MediaFileCleanup";
 import { DistanceUpdater } from "@/features/places/DistanceUpdater";
 import { ReminderScheduler } from "@/features/reminders/ReminderScheduler";
 import { RescueCallGate } from "@/features/rescue-call/RescueCallGate";
+import { VaultMaintenance } from "@/features/vault/VaultMaintenance";
 import { useAppFonts } from "@/theme/use-app-fonts";
 
 import { AppearanceProvider } from "./AppearanceProvider";
@@ -42,6 +43,7 @@ export function RootLayout(): ReactNode {
               <ReminderScheduler />
               <DistanceUpdater />
               <MediaFileCleanup />
+              <VaultMaintenance />
             </AccountProvider>
           </AppearanceProvider>
         </DatabaseProvider>
