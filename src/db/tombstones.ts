@@ -41,7 +41,9 @@ function purgePlacesOfDates(
 
 /** For a guest only: an account's device waits for the server's tombstones, because its own clock may be wrong. */
 export async function purgeExpiredRows(transaction: Transaction): Promise<void> {
-  for (const table of SYNCED_TABLES) {
-    await purgeRows(transaction, table, "deletedAt <= ?", [transaction.now - DELETION_RETENTION_MS]);
-  }
+  const expiryTime = transaction.now - DELETION_RETENTION_MS;
+  // Expiry is not an edit: its tombstone beats only the deleted version, never a later restore on another device.
+  const untimedTransaction = { ...transaction, now: 0 };
+  for (const table of SYNCED_TABLES)
+    await purgeRows(untimedTransaction, table, "deletedAt <= ?", [expiryTime]);
 }
