@@ -17,7 +17,8 @@ export async function isVaultSharedByJoining(
   { database, keyRing }: AccountContext,
   session: VerifiedSession,
 ): Promise<boolean> {
-  if ((await keyRing.readRootSecret())?.id === session.secret.id) return false;
+  const secretId = (await keyRing.readRootSecret())?.id ?? (await keyRing.findMissingSecret())?.secretId;
+  if (secretId === session.secret.id) return false;
   return (await listWrappedKeys(database)).some(({ vaulted }) => vaulted);
 }
 

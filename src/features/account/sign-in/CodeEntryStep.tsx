@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Notice } from "@/components/Notice";
+import { ScreenContainer } from "@/components/ScreenContainer";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import type { RootSecret } from "@/crypto/root-secret";
+import { RecoveryCodeForm } from "@/features/vault/RecoveryCodeForm";
+
+import { AccountErrorNotice } from "../AccountErrorNotice";
+
+interface CodeEntryStepProps {
+  title: string;
+  message: string;
+  hint: string;
+  submitLabel: string;
+  error: Error | null;
+  onSubmit(secret: RootSecret): Promise<string | null>;
+}
+
+export function CodeEntryStep({
+  title,
+  message,
+  hint,
+  submitLabel,
+  error,
+  onSubmit,
+}: CodeEntryStepProps): ReactNode {
+  return (
+    <ScreenContainer header={<ScreenHeader navigation="back" overline="Sign in" title={title} />}>
+      <AccountErrorNotice error={error} />
+      <AppText color="textSecondary">{message}</AppText>
+      <RecoveryCodeForm submitLabel={submitLabel} onSubmit={onSubmit} />
+      <Notice message={hint} />
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { confirmAction } from "@/components/ConfirmationHost";
+import { ListCard } from "@/components/ListCard";
+import { Notice } from "@/components/Notice";
+import { ScreenContainer } from "@/components/ScreenContainer";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { readUnsyncedCounts } from "@/db/unsynced-counts";
+import { useUnsyncedCountsQuery } from "@/sync/hooks/use-unsynced-counts-query";
+
+import { AccountErrorNotice } from "../AccountErrorNotice";
+import { useAccountContext } from "../flows/use-account-context";
+import { MediaBackupRow } from "../MediaBackupRow";
+import { RecoveryCodeRow } from "../status/RecoveryCodeRow";
+import { describeUnsyncedItems } from "../unsynced-text";
+import { getSignOutConfirmation } from "./confirmations";
+import { LocalCopyChoice } from "./LocalCopyChoice";
+import { useSignOutAction } from "./use-sign-out-action";
+
+export function SignOutScreen(): ReactNode {
+  const { database, engine } = useAccountContext();
+  const [keepsJournal, setKeepsJournal] = useState(true);
+  const counts = useUnsyncedCountsQuery().data;
+  const unsyncedItems = counts && describeUnsyncedItems(counts);
+
+  const { isPending, error, signOut } = useSignOutAction({
+    keepsJournal,
+    successMessage: keepsJournal
+      ? "Signed out. Your journal is still here."
+      : "Signed out, and your journal was removed.",
+    async confirmAndEndSession() {
+      const isSynced = !keepsJournal && (await engine.syncNow());
+      const confirmation = getSignOutConfirmation(
+        keepsJournal,
+        await database.readSnapshot(readUnsyncedCounts),
+        isSynced,
+      );
+      if (confirmation && !(await confirmAction(confirmation))) return false;
+      await engine.endSession();
+      return true;
+    },
+  });
+
+  return (
+    <ScreenContainer
+      header={<ScreenHeader navigation="back" overline="Account" title="Sign out" />}
+      footer={
+        <Button
+          variant={keepsJournal ? "primary" : "destructive"}
+          label={keepsJournal ? "Sign out" : "Sign out and remove"}
+          isLoading={isPending}
+          onPress={signOut}
+        />
+      }
+    >
+      <AccountErrorNotice error={error} />
+      <AppText color="textSecondary">
+        This device stops syncing. Your account and your other devices stay as they are.
+      </AppText>
+      <LocalCopyChoice keepsJournal={keepsJournal} isDisabled={isPending} onChange={setKeepsJournal} />
+      {!keepsJournal && unsyncedItems && (
+        <Notice
+          isError
+          title="Not everything is backed up"
+          message={`Removing the journal now would lose ${unsyncedItems}.`}
+        />
+      )}
+      {!keepsJournal && (
+        <ListCard>
+          <MediaBackupRow />
+          <RecoveryCodeRow />
+        </ListCard>
+      )}
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+
+import { showToast } from "@/components/ToastHost";
+import { eraseJournal } from "@/db/erase-journal";
+import { useDatabase } from "@/db/hooks/database-context";
+import { writeSetting } from "@/db/settings";
+import { IS_ONBOARDED_SETTING } from "@/domain/app-settings";
+import { useServices } from "@/services/services-context";
+
+import { type AccountActionState, useAccountAction } from "../use-account-action";
+
+interface SignOutOptions {
+  keepsJournal: boolean;
+  /** Resolves to false when the user cancels. */
+  confirmAndEndSession(): Promise<boolean>;
+  successMessage: string;
+}
+
+/** The session ends before the journal is erased, so an interruption leaves a whole journal and sync writes nothing back. */
+export function useSignOutAction({
+  keepsJournal,
+  confirmAndEndSession,
+  successMessage,
+}: SignOutOptions): AccountActionState & { signOut(): void } {
+  const services = useServices();
+  const database = useDatabase();
+  const { isPending, error, runAction } = useAccountAction();
+
+  async function signOut(): Promise<void> {
+    if (!(await confirmAndEndSession())) return;
+    if (keepsJournal) {
+      router.dismissTo("/account");
+    } else {
+      await eraseJournal(database, services);
+      router.dismissTo("/");
+      await database.runTransaction((transaction) => writeSetting(transaction, IS_ONBOARDED_SETTING, false));
+    }
+    showToast({ message: successMessage });
+  }
+
+  return { isPending, error, signOut: () => runAction(signOut) };
+}
