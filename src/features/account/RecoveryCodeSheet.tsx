@@ -13,7 +13,7 @@ export function RecoveryCodeSheet({
   onClose(): void;
 }): ReactNode {
   return (
-    <Sheet title="Your recovery code" onClose={onClose}>
+    <Sheet title="Keep it private" onClose={onClose}>
       <AppText color="textSecondary" style={{ paddingHorizontal: SPACING.xs }}>
         Anyone who has this code can open your journal. Keep it somewhere only you can reach.
       </AppText>

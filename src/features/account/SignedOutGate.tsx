@@ -1,12 +1,10 @@
 import { Redirect } from "expo-router";
-import type { ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { navigateBack } from "@/components/navigate-back";
 import { QueryFallback } from "@/components/QueryContent";
-import { ScreenContainer } from "@/components/ScreenContainer";
-import { ScreenHeader } from "@/components/ScreenHeader";
 import { readAccount } from "@/db/account";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import { readSetting } from "@/db/settings";
@@ -15,18 +13,23 @@ import { useServices } from "@/services/services-context";
 
 import { PASSKEY_ERROR_DESCRIPTIONS } from "./error-descriptions";
 
+interface SignedOutGateProps {
+  /** Wraps the gate's own cards. */
+  Container: ComponentType<{ children: ReactNode }>;
+  children: ReactNode;
+}
+
 /**
  * Shows a passkey flow while the device is signed out, then the screen that follows it. The stored state decides,
  * so onboarding also resumes after a restart.
  */
-export function SignedOutGate({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function SignedOutGate({ Container, children }: SignedOutGateProps): ReactNode {
   const { passkeys } = useServices();
   const query = useDatabaseQuery(["signed-out-gate"], async (reader) => ({
     isSignedIn: (await readAccount(reader)).isSignedIn,
     isOnboarded: await readSetting(reader, IS_ONBOARDED_SETTING),
   }));
-  // A result cached by an earlier visit may predate a sign-out.
-  const state = query.isStale && !query.isFetchedAfterMount ? undefined : query.data;
+  const state = query.data;
 
   if (state?.isSignedIn) {
     return <Redirect href={state.isOnboarded ? "/account/first-sync" : "/onboarding/home-address"} />;
@@ -34,7 +37,7 @@ export function SignedOutGate({ title, children }: { title: string; children: Re
   if (state && passkeys.isSupported()) return children;
 
   return (
-    <ScreenContainer header={<ScreenHeader navigation="back" overline="Fondly" title={title} />}>
+    <Container>
       {state ? (
         <EmptyState icon="key-outline" {...PASSKEY_ERROR_DESCRIPTIONS["not-supported"]}>
           <Button variant="secondary" label="Go back" onPress={navigateBack} />
@@ -42,6 +45,6 @@ export function SignedOutGate({ title, children }: { title: string; children: Re
       ) : (
         <QueryFallback query={query} />
       )}
-    </ScreenContainer>
+    </Container>
   );
 }

@@ -6,13 +6,14 @@ import { MissingSecretGate } from "@/features/vault/MissingSecretGate";
 import { SignedOutGate } from "../SignedOutGate";
 import { useBackToPreviousStep } from "../use-back-to-previous-step";
 import { ConfirmCodeStep } from "./ConfirmCodeStep";
+import { CreateAccountContainer } from "./CreateAccountContainer";
 import { OverviewStep } from "./OverviewStep";
 import { SaveCodeStep } from "./SaveCodeStep";
 
 export function CreateAccountScreen(): ReactNode {
   return (
-    <SignedOutGate title="Create account">
-      <MissingSecretGate>
+    <SignedOutGate Container={CreateAccountContainer}>
+      <MissingSecretGate Container={CreateAccountContainer}>
         <CreateAccountSteps />
       </MissingSecretGate>
     </SignedOutGate>

@@ -5,8 +5,6 @@ import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/ConfirmationHost";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
-import { ScreenContainer } from "@/components/ScreenContainer";
-import { ScreenHeader } from "@/components/ScreenHeader";
 import type { RootSecret } from "@/crypto/root-secret";
 import { readAccount } from "@/db/account";
 import { readSetting } from "@/db/settings";
@@ -17,6 +15,7 @@ import { AccountErrorNotice } from "../AccountErrorNotice";
 import { prepareAccountSecret } from "../flows/create-account";
 import { useAccountContext } from "../flows/use-account-context";
 import { StepIntroduction } from "../StepIntroduction";
+import { CreateAccountContainer } from "./CreateAccountContainer";
 
 function confirmSecondAccount(): Promise<boolean> {
   return confirmAction({
@@ -43,8 +42,7 @@ export function OverviewStep({ onContinue }: { onContinue(secret: RootSecret): v
   });
 
   return (
-    <ScreenContainer
-      header={<ScreenHeader navigation="back" overline="Fondly" title="Create account" />}
+    <CreateAccountContainer
       footer={
         <Button label="Get started" isLoading={preparation.isPending} onPress={() => preparation.mutate()} />
       }
@@ -67,6 +65,6 @@ export function OverviewStep({ onContinue }: { onContinue(secret: RootSecret): v
           subtitle="Sign in with your face, fingerprint or passcode"
         />
       </ListCard>
-    </ScreenContainer>
+    </CreateAccountContainer>
   );
 }

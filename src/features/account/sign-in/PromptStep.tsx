@@ -1,12 +1,11 @@
 import type { ComponentProps, ReactNode } from "react";
 
 import { Button } from "@/components/Button";
-import { ScreenContainer } from "@/components/ScreenContainer";
-import { ScreenHeader } from "@/components/ScreenHeader";
 
 import { AccountErrorNotice } from "../AccountErrorNotice";
 import { StepIntroduction } from "../StepIntroduction";
 import type { AccountActionState } from "../use-account-action";
+import { SignInContainer } from "./SignInContainer";
 
 interface PromptAction {
   label: string;
@@ -30,8 +29,7 @@ export function PromptStep({
   ...introductionProps
 }: PromptStepProps): ReactNode {
   return (
-    <ScreenContainer
-      header={<ScreenHeader navigation="back" overline="Fondly" title="Sign in" />}
+    <SignInContainer
       footer={
         <>
           <Button {...primaryAction} isLoading={isPending} />
@@ -43,6 +41,6 @@ export function PromptStep({
       <AccountErrorNotice error={error} />
       <StepIntroduction {...introductionProps} />
       {children}
-    </ScreenContainer>
+    </SignInContainer>
   );
 }

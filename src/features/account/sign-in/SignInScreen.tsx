@@ -7,11 +7,12 @@ import { useBackToPreviousStep } from "../use-back-to-previous-step";
 import { CodeEntryStep } from "./CodeEntryStep";
 import { OtherAccountStep } from "./OtherAccountStep";
 import { PromptStep } from "./PromptStep";
+import { SignInContainer } from "./SignInContainer";
 import { useSignInFlow } from "./use-sign-in-flow";
 
 export function SignInScreen(): ReactNode {
   return (
-    <SignedOutGate title="Sign in">
+    <SignedOutGate Container={SignInContainer}>
       <SignInSteps />
     </SignedOutGate>
   );
@@ -80,7 +81,7 @@ function SignInSteps(): ReactNode {
       );
     case "missing-secret":
       return (
-        <MissingSecretGate>
+        <MissingSecretGate Container={SignInContainer}>
           <PromptStep
             icon="checkmark"
             title="Ready to sign in"

@@ -2,11 +2,11 @@ import { useState } from "react";
 
 import { MissingSecretError } from "@/crypto/key-ring";
 import type { RootSecret } from "@/crypto/root-secret";
-import { eraseJournal } from "@/db/erase-journal";
 import { writeSetting } from "@/db/settings";
 import { IS_ONBOARDED_SETTING } from "@/domain/app-settings";
 import { useOwnerCheck } from "@/features/vault/use-owner-check";
 import { hasErrorCode } from "@/services/api-errors";
+import { eraseJournal } from "@/sync/erase-journal";
 
 import type { VerifiedSession } from "../flows/account-context";
 import { isJournalFromOtherAccount, isVaultSharedByJoining, joinAccount } from "../flows/join-account";

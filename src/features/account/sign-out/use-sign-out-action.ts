@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 
 import { showToast } from "@/components/ToastHost";
-import { eraseJournal } from "@/db/erase-journal";
 import { useDatabase } from "@/db/hooks/database-context";
 import { writeSetting } from "@/db/settings";
 import { IS_ONBOARDED_SETTING } from "@/domain/app-settings";
 import { useServices } from "@/services/services-context";
+import { eraseJournal } from "@/sync/erase-journal";
 
 import { type AccountActionState, useAccountAction } from "../use-account-action";
 

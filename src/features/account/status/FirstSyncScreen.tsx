@@ -21,6 +21,7 @@ export function FirstSyncScreen(): ReactNode {
   const { progress } = useSyncStatus();
   const summary = useSyncSummary();
 
+  // A stale result may predate the sign-in that opened this screen.
   if (summary?.kind === "signed-out" && !isStale) return <Redirect href="/account" />;
 
   return (
