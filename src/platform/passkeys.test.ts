@@ -1,6 +1,8 @@
 import { NativeModules, Platform } from "react-native";
 
-import { isSystemDialogOpen } from "@/services/system-dialog";
+import { createObservable } from "@/services/observable";
+import type { AppStatus } from "@/services/services";
+import { subscribeToVisibility } from "@/services/system-dialog";
 
 // The library reads its native module at import.
 const nativeModule = { create: jest.fn(), get: jest.fn() };
@@ -90,9 +92,13 @@ it("reports no support on a system version without passkeys", () => {
 
 it("marks the prompt as a system dialog", async () => {
   nativeModule.get.mockResolvedValue(createNativeResponse(ASSERTION));
+  const appStatus = createObservable<AppStatus>("active");
+  const listener = jest.fn();
+  subscribeToVisibility(appStatus, listener);
 
   const ceremony = passkeys.getCredential(REQUEST_OPTIONS, PRF_INPUT);
-
-  expect(isSystemDialogOpen()).toBe(true);
+  appStatus.setValue("background");
   await ceremony;
+
+  expect(listener).toHaveBeenCalledWith("behind-dialog");
 });

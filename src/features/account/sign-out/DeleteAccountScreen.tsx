@@ -12,9 +12,18 @@ import { deleteAccount } from "../flows/delete-account";
 import { useAccountContext } from "../flows/use-account-context";
 import { getDeletionConfirmation } from "./confirmations";
 import { LocalCopyChoice } from "./LocalCopyChoice";
+import { SignedInGate } from "./SignedInGate";
 import { useSignOutAction } from "./use-sign-out-action";
 
 export function DeleteAccountScreen(): ReactNode {
+  return (
+    <SignedInGate>
+      <DeleteAccountForm />
+    </SignedInGate>
+  );
+}
+
+function DeleteAccountForm(): ReactNode {
   const context = useAccountContext();
   const { database, engine } = context;
   const [keepsJournal, setKeepsJournal] = useState(true);

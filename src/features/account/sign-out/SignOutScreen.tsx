@@ -17,9 +17,18 @@ import { RecoveryCodeRow } from "../status/RecoveryCodeRow";
 import { describeUnsyncedItems } from "../unsynced-text";
 import { getSignOutConfirmation } from "./confirmations";
 import { LocalCopyChoice } from "./LocalCopyChoice";
+import { SignedInGate } from "./SignedInGate";
 import { useSignOutAction } from "./use-sign-out-action";
 
 export function SignOutScreen(): ReactNode {
+  return (
+    <SignedInGate>
+      <SignOutForm />
+    </SignedInGate>
+  );
+}
+
+function SignOutForm(): ReactNode {
   const { database, engine } = useAccountContext();
   const [keepsJournal, setKeepsJournal] = useState(true);
   const counts = useUnsyncedCountsQuery().data;

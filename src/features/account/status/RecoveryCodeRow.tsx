@@ -6,7 +6,7 @@ import { showToast } from "@/components/ToastHost";
 import { useKeyRing } from "@/crypto/use-key-ring";
 import { useOwnerCheck } from "@/features/vault/use-owner-check";
 import { useServices } from "@/services/services-context";
-import { isSystemDialogOpen } from "@/services/system-dialog";
+import { subscribeToVisibility } from "@/services/system-dialog";
 
 import { RecoveryCodeSheet } from "../RecoveryCodeSheet";
 
@@ -28,8 +28,8 @@ export function RecoveryCodeRow(): ReactNode {
 
   useEffect(
     () =>
-      appStatus.subscribe((status) => {
-        if (status === "background" && !isSystemDialogOpen()) setRecoveryCode(null);
+      subscribeToVisibility(appStatus, (visibility) => {
+        if (visibility === "background") setRecoveryCode(null);
       }),
     [appStatus],
   );
