@@ -1,6 +1,7 @@
 // The chunked file format of the Vault and of media uploads. docs/encryption.md specifies it.
 import { utf8ToBytes } from "@noble/hashes/utils.js";
 
+import type { MediaVariant } from "@/domain/media-paths";
 import type { Cipher } from "@/services/cipher";
 import type { FileStore } from "@/services/file-store";
 
@@ -12,8 +13,6 @@ const NONCE_AND_TAG_BYTE_COUNT = 12 + 16;
 export const CHUNK_BYTE_COUNT = 1024 * 1024;
 const SEALED_CHUNK_BYTE_COUNT = CHUNK_BYTE_COUNT + NONCE_AND_TAG_BYTE_COUNT;
 
-export type FileVariant = "original" | "thumbnail";
-
 export interface FileServices {
   cipher: Cipher;
   fileStore: FileStore;
@@ -22,7 +21,7 @@ export interface FileServices {
 export interface FileSource {
   sourceUri: string;
   fileKey: FileKey;
-  variant: FileVariant;
+  variant: MediaVariant;
 }
 
 export interface FileConversion extends FileSource {

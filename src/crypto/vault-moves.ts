@@ -2,11 +2,11 @@
 // row names one complete copy, and `deleteUnreferencedFiles` removes the other at the next launch.
 import { Mutex } from "async-mutex";
 
-import type { Database } from "@/db/database";
+import type { Database, Transaction } from "@/db/database";
 import { selectStoredMedia, setMediaPath, type StoredMedia } from "@/db/media";
 import { protectMediaFiles } from "@/db/media-files";
 import { updateRecord } from "@/db/records";
-import { listMismatchedMediaIds } from "@/db/vault";
+import { type FileFormat, findRequiredFormat, listMismatchedMediaIds } from "@/db/vault";
 import {
   getEncryptedPath,
   getPlainPath,
@@ -38,22 +38,22 @@ function runConversion(database: Database, convert: () => Promise<void>): Promis
   return mutex.runExclusive(() => protectMediaFiles(database, convert));
 }
 
-/** Writes the file in the format that `media.vaulted` requires, and returns its path. */
+/** Writes the file in `format`, and returns its path. */
 async function convertFile(
   database: Database,
   services: VaultServices,
   media: StoredMedia,
-  { variant, sourcePath }: Omit<ConvertedFile, "targetPath">,
+  { variant, sourcePath, format }: { variant: MediaVariant; sourcePath: string; format: FileFormat },
 ): Promise<string | null> {
   const { fileStore } = services;
   const sourceUri = fileStore.getDocumentUri(sourcePath);
   if ((await fileStore.getByteCount(sourceUri)) === null) return null;
 
-  const targetPath = media.vaulted ? getEncryptedPath(media, variant) : getPlainPath(media, variant);
+  const targetPath = format === "encrypted" ? getEncryptedPath(media, variant) : getPlainPath(media, variant);
   const fileKey = await createKeyRing(database, services).readFileKey(media.id);
   const conversion = { sourceUri, targetUri: fileStore.getDocumentUri(targetPath), fileKey, variant };
   try {
-    await (media.vaulted ? encryptFile(services, conversion) : decryptFile(services, conversion));
+    await (format === "encrypted" ? encryptFile(services, conversion) : decryptFile(services, conversion));
     return targetPath;
   } catch (error) {
     // A corrupt thumbnail must not keep an intact original in the Vault.
@@ -62,32 +62,33 @@ async function convertFile(
   }
 }
 
-/** Converts an item's files, and commits `newVaulted` with their paths. Without it, the row's own value applies. */
+interface ItemConversion {
+  mediaId: string;
+  format: FileFormat;
+  /** Runs in the transaction that commits the new paths. */
+  updateRow?(transaction: Transaction): Promise<void>;
+}
+
 async function convertItem(
   database: Database,
   services: VaultServices,
-  mediaId: string,
-  newVaulted?: boolean,
+  { mediaId, format, updateRow }: ItemConversion,
 ): Promise<void> {
   const { fileStore, screenPrivacy } = services;
-  const [storedMedia] = await selectStoredMedia(database, "WHERE id = ?", [mediaId]);
-  if (!storedMedia) throw new Error(`media has no row with id ${mediaId}`);
-  const media = { ...storedMedia, vaulted: newVaulted ?? storedMedia.vaulted };
+  const [media] = await selectStoredMedia(database, "WHERE id = ?", [mediaId]);
+  if (!media) throw new Error(`media has no row with id ${mediaId}`);
 
   const files: ConvertedFile[] = [];
   try {
     for (const variant of MEDIA_VARIANTS) {
       const sourcePath = media[PATH_COLUMNS[variant]];
-      if (sourcePath === null || isEncryptedPath(sourcePath) === media.vaulted) continue;
-      const targetPath = await convertFile(database, services, media, { variant, sourcePath });
+      if (sourcePath === null || isEncryptedPath(sourcePath) === (format === "encrypted")) continue;
+      const targetPath = await convertFile(database, services, media, { variant, sourcePath, format });
       files.push({ variant, sourcePath, targetPath });
     }
     await database.runTransaction(async (transaction) => {
-      if (media.vaulted !== storedMedia.vaulted) {
-        await updateRecord(transaction, "media", mediaId, { vaulted: media.vaulted });
-      }
-      for (const { variant, targetPath } of files)
-        await setMediaPath(transaction, mediaId, variant, targetPath);
+      await updateRow?.(transaction);
+      for (const file of files) await setMediaPath(transaction, mediaId, file.variant, file.targetPath);
     });
   } catch (error) {
     for (const { targetPath } of files) {
@@ -97,7 +98,7 @@ async function convertItem(
   }
 
   for (const { sourcePath } of files) await fileStore.deleteFile(fileStore.getDocumentUri(sourcePath));
-  if (media.vaulted) await screenPrivacy.clearImageCaches();
+  if (format === "encrypted") await screenPrivacy.clearImageCaches();
 }
 
 /** Moves one item into the Vault or out of it, as a user's edit. */
@@ -107,24 +108,27 @@ export function setMediaVaulted(
   mediaId: string,
   vaulted: boolean,
 ): Promise<void> {
-  return runConversion(database, () => convertItem(database, services, mediaId, vaulted));
+  return runConversion(database, () =>
+    convertItem(database, services, {
+      mediaId,
+      format: vaulted ? "encrypted" : "plain",
+      updateRow: (transaction) => updateRecord(transaction, "media", mediaId, { vaulted }),
+    }),
+  );
 }
 
 /**
- * Converts this device's files wherever sync has changed a row's `vaulted`. They may be the only copy, so they are
- * never simply deleted. Returns the ids of the items that failed; a failure does not stop the others.
+ * Converts this device's files wherever sync has vaulted, unvaulted, deleted or restored their row. They may be the
+ * only copy, so they are never simply removed. Converts every item that it can, then rejects with the first error.
  */
-export async function reconcileVaultFiles(
-  database: Database,
-  services: VaultServices,
-  skippedIds: ReadonlySet<string> = new Set(),
-): Promise<string[]> {
-  const failedIds: string[] = [];
+export async function reconcileVaultFiles(database: Database, services: VaultServices): Promise<void> {
+  const errors: unknown[] = [];
   for (const mediaId of await listMismatchedMediaIds(database)) {
-    if (skippedIds.has(mediaId)) continue;
-    await runConversion(database, () => convertItem(database, services, mediaId)).catch(() =>
-      failedIds.push(mediaId),
-    );
+    await runConversion(database, async () => {
+      // The row can change while this waits for the mutex.
+      const format = await findRequiredFormat(database, mediaId);
+      if (format) await convertItem(database, services, { mediaId, format });
+    }).catch((error: unknown) => errors.push(error));
   }
-  return failedIds;
+  if (errors.length > 0) throw errors[0];
 }

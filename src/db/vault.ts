@@ -1,6 +1,8 @@
 import type { Reader } from "./database";
 import { selectStoredMedia, type StoredMedia } from "./media";
 
+export type FileFormat = "plain" | "encrypted";
+
 export interface VaultProfile {
   id: string;
   name: string;
@@ -9,11 +11,14 @@ export interface VaultProfile {
 export interface VaultContents {
   /** Most recently taken first. */
   items: StoredMedia[];
-  /** The profiles that have an item, by name. */
   profiles: VaultProfile[];
 }
 
-export async function readVaultContents(reader: Reader): Promise<VaultContents> {
+/** `profiles` starts with `firstProfileId`, even when it has no item. Those that have one follow by name. */
+export async function readVaultContents(
+  reader: Reader,
+  firstProfileId: string | null,
+): Promise<VaultContents> {
   return {
     items: await selectStoredMedia(
       reader,
@@ -22,17 +27,35 @@ export async function readVaultContents(reader: Reader): Promise<VaultContents> 
     ),
     profiles: await reader.selectRows(
       `SELECT id, name FROM profiles
-       WHERE deletedAt IS NULL AND id IN (SELECT profileId FROM media WHERE vaulted = 1 AND deletedAt IS NULL)
-       ORDER BY searchName, createdAt`,
+       WHERE deletedAt IS NULL
+         AND (id = ? OR id IN (SELECT profileId FROM media WHERE vaulted = 1 AND deletedAt IS NULL))
+       ORDER BY id IS NOT ?, searchName, createdAt`,
+      [firstProfileId, firstProfileId],
     ),
   };
 }
 
-/** Returns the rows, deleted ones included, that have a file whose format contradicts `vaulted`. */
+// A deleted item can still be restored, so it is encrypted rather than removed. Until its deletion has synced it
+// keeps either format (NULL), which makes Undo immediate.
+const REQUIRES_ENCRYPTION_SQL =
+  "CASE WHEN vaulted THEN 1 WHEN deletedAt IS NULL THEN 0 WHEN NOT isDirty THEN 1 END";
+
+/** Returns the items that have a file in another format than their row requires. */
 export async function listMismatchedMediaIds(reader: Reader): Promise<string[]> {
   const rows = await reader.selectRows<{ id: string }>(
-    `SELECT id FROM media
-     WHERE (localUri LIKE '%.encrypted') != vaulted OR (thumbnailUri LIKE '%.encrypted') != vaulted`,
+    `SELECT id, ${REQUIRES_ENCRYPTION_SQL} AS requiresEncryption FROM media
+     WHERE (localUri LIKE '%.encrypted') != requiresEncryption
+        OR (thumbnailUri LIKE '%.encrypted') != requiresEncryption`,
   );
   return rows.map(({ id }) => id);
+}
+
+/** Returns null when the row allows either format, or no longer exists. */
+export async function findRequiredFormat(reader: Reader, mediaId: string): Promise<FileFormat | null> {
+  const [row] = await reader.selectRows<{ requiresEncryption: 0 | 1 | null }>(
+    `SELECT ${REQUIRES_ENCRYPTION_SQL} AS requiresEncryption FROM media WHERE id = ?`,
+    [mediaId],
+  );
+  if (!row || row.requiresEncryption === null) return null;
+  return row.requiresEncryption ? "encrypted" : "plain";
 }

@@ -1,8 +1,8 @@
-import { type ReactNode, use, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
+import { useIsCallScreenShown } from "@/components/call-screen-context";
 import { GlossyCircle } from "@/components/GlossyCircle";
-import { ScreenCoverContext } from "@/components/screen-cover-context";
 import { showToast } from "@/components/ToastHost";
 import { useSettingQuery } from "@/db/hooks/use-setting";
 import { APP_LOCK_SETTING, type AppLock } from "@/domain/app-lock";
@@ -10,6 +10,7 @@ import type { AuthenticationResult, Authenticator } from "@/services/authenticat
 import { useServices } from "@/services/services-context";
 import { useObservable } from "@/services/use-observable";
 
+import { IsAppLockedContext } from "./app-lock-context";
 import { AppLockScreen } from "./AppLockScreen";
 import { createLockController } from "./lock-controller";
 import { PrivacyOverlay } from "./PrivacyOverlay";
@@ -39,7 +40,7 @@ async function authenticateOrSkip(authenticator: Authenticator): Promise<Authent
 
 function LockableJournal({ appLock, children }: { appLock: AppLock; children: ReactNode }): ReactNode {
   const services = useServices();
-  const isCoveredByCall = use(ScreenCoverContext);
+  const isCallScreenShown = useIsCallScreenShown();
   const [lock] = useState(() =>
     createLockController(services, appLock.isEnabled ? "locked" : "unlocked", () =>
       authenticateOrSkip(services.authenticator),
@@ -51,7 +52,7 @@ function LockableJournal({ appLock, children }: { appLock: AppLock; children: Re
   const timeoutMs = appLock.isEnabled ? appLock.timeoutMs : null;
   useEffect(() => lock.startAutoLock(timeoutMs), [lock, timeoutMs]);
 
-  const shouldPrompt = status === "locked" && visibility === "active" && !isCoveredByCall;
+  const shouldPrompt = status === "locked" && visibility === "active" && !isCallScreenShown;
   useEffect(() => {
     if (shouldPrompt) void lock.requestUnlock();
   }, [lock, shouldPrompt]);
@@ -59,7 +60,7 @@ function LockableJournal({ appLock, children }: { appLock: AppLock; children: Re
   const isLocked = status !== "unlocked";
   const isHidden = isLocked || visibility === "inactive" || visibility === "background";
   return (
-    <ScreenCoverContext value={isLocked || isCoveredByCall}>
+    <IsAppLockedContext value={isLocked}>
       <View
         collapsable={false}
         aria-hidden={isHidden}
@@ -69,12 +70,12 @@ function LockableJournal({ appLock, children }: { appLock: AppLock; children: Re
       </View>
       {isHidden && (
         <PrivacyOverlay>
-          {!isCoveredByCall && isLocked && (
+          {!isCallScreenShown && isLocked && (
             <AppLockScreen status={status} onUnlock={() => void lock.requestUnlock()} />
           )}
-          {!isCoveredByCall && !isLocked && <GlossyCircle size={112} icon="heart" />}
+          {!isCallScreenShown && !isLocked && <GlossyCircle size={112} icon="heart" />}
         </PrivacyOverlay>
       )}
-    </ScreenCoverContext>
+    </IsAppLockedContext>
   );
 }

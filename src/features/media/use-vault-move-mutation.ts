@@ -32,11 +32,10 @@ export function useVaultMoveMutation(): UseMutationResult<void, Error, VaultMove
   const services = useServices();
   return useMutation({
     async mutationFn(move) {
+      const itemCount = move.mediaIds.length;
       const errors: unknown[] = [];
       for (const [index, mediaId] of move.mediaIds.entries()) {
-        showToast({
-          message: move.mediaIds.length > 1 ? `Moving ${index + 1} of ${move.mediaIds.length}…` : "Moving…",
-        });
+        if (itemCount > 1) showToast({ message: `Moving ${index + 1} of ${itemCount}…` });
         await setMediaVaulted(database, services, mediaId, move.vaulted).catch((error: unknown) =>
           errors.push(error),
         );

@@ -13,6 +13,7 @@ import { SAVE_ERROR_META } from "@/db/hooks/use-database-mutation";
 import { deleteUnreferencedFiles } from "@/db/media-files";
 import { formatCount } from "@/domain/text-format";
 import { useServices } from "@/services/services-context";
+import { useTheme } from "@/theme/theme-context";
 
 import { RecoveryCodeForm } from "./RecoveryCodeForm";
 
@@ -52,9 +53,10 @@ interface MissingSecretFormProps {
 function MissingSecretForm({ missingSecret, onResolved }: MissingSecretFormProps): ReactNode {
   const database = useDatabase();
   const { fileStore } = useServices();
+  const { scheme } = useTheme();
   const keyRing = useKeyRing();
   const hasUnreadableItems = missingSecret.unreadableItemCount > 0;
-  const unreadableItems = formatCount(missingSecret.unreadableItemCount, "Vault item");
+  const unreadableItems = formatCount(missingSecret.unreadableItemCount, "encrypted item");
 
   const abandonMutation = useMutation({
     async mutationFn() {
@@ -81,6 +83,7 @@ function MissingSecretForm({ missingSecret, onResolved }: MissingSecretFormProps
       confirmLabel: hasUnreadableItems ? `Delete ${unreadableItems}` : "Get a new code",
       cancelLabel: "Keep looking",
       isDestructive: hasUnreadableItems,
+      colorScheme: scheme,
     });
     if (isConfirmed) abandonMutation.mutate();
   }

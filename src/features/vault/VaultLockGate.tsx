@@ -2,8 +2,10 @@ import { useIsFocused } from "expo-router";
 import { type ReactNode, use, useEffect, useId, useRef, useState } from "react";
 
 import { Button } from "@/components/Button";
-import { ScreenCoverContext } from "@/components/screen-cover-context";
+import { useIsCallScreenShown } from "@/components/call-screen-context";
+import { cancelConfirmation } from "@/components/ConfirmationHost";
 import { showToast } from "@/components/ToastHost";
+import { IsAppLockedContext } from "@/features/app-lock/app-lock-context";
 import { createLockController, type LockedStatus } from "@/features/app-lock/lock-controller";
 import { LockPanel, UnlockButton } from "@/features/app-lock/LockPanel";
 import { UNLOCK_FAILURE_MESSAGES } from "@/features/app-lock/unlock-text";
@@ -19,8 +21,9 @@ import { VaultContainer } from "./VaultContainer";
 export function VaultLockGate({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const method = useUnlockMethod();
-  const isCovered = use(ScreenCoverContext);
-  const isOnScreen = useIsFocused() && !isCovered;
+  const isAppLocked = use(IsAppLockedContext);
+  const isCallScreenShown = useIsCallScreenShown();
+  const isOnScreen = useIsFocused() && !isAppLocked && !isCallScreenShown;
   const [lock] = useState(() =>
     createLockController(services, "locked", () =>
       services.authenticator.authenticateOwner("Unlock the Vault"),
@@ -42,6 +45,11 @@ export function VaultLockGate({ children }: { children: ReactNode }): ReactNode 
     hasPrompted.current = true;
     void lock.requestUnlock();
   }, [canPrompt, lock]);
+
+  // A confirmation is drawn outside this screen, and could otherwise delete items after the Vault has locked.
+  useEffect(() => {
+    if (status === "unlocked") return cancelConfirmation;
+  }, [status]);
 
   if (status === "unlocked") return children;
   return (

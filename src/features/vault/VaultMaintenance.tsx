@@ -9,22 +9,19 @@ import { useServices } from "@/services/services-context";
 
 import { DECRYPTED_DIRECTORY } from "./use-decrypted-file";
 
-/** Reconciles now and after each change to `media`. Returns the stop function. */
+/** Reconciles now, after each change to `media` and on each return to the app. Returns the stop function. */
 function startReconciliation(database: Database, services: Services): () => void {
-  // A sync commits often, so an item that failed is retried only when the app returns to the foreground.
-  const failedIds = new Set<string>();
   let isRunning = false;
   let isRequested = false;
 
+  // A sync commits often, so all requests made during one run share the next.
   async function requestRun(): Promise<void> {
     isRequested = true;
     if (isRunning) return;
     isRunning = true;
     while (isRequested) {
       isRequested = false;
-      // Only the query for the items can reject, and the next request repeats it.
-      const newFailedIds = await reconcileVaultFiles(database, services, failedIds).catch(() => []);
-      for (const mediaId of newFailedIds) failedIds.add(mediaId);
+      await Promise.allSettled([reconcileVaultFiles(database, services)]);
     }
     isRunning = false;
   }
@@ -33,9 +30,7 @@ function startReconciliation(database: Database, services: Services): () => void
     if (tables.has("media")) void requestRun();
   });
   const unsubscribeFromStatus = services.appStatus.subscribe((status) => {
-    if (status !== "active") return;
-    failedIds.clear();
-    void requestRun();
+    if (status === "active") void requestRun();
   });
   void requestRun();
 
@@ -45,7 +40,10 @@ function startReconciliation(database: Database, services: Services): () => void
   };
 }
 
-/** Removes what a terminated app left behind, and keeps each item's files in the format that its row requires. */
+/**
+ * Removes what a terminated app left behind, and keeps each item's files in the format that its row requires.
+ * A failure shows no error: it loses nothing, and a later run repeats the step.
+ */
 export function VaultMaintenance(): ReactNode {
   const database = useDatabase();
   const services = useServices();
@@ -53,7 +51,6 @@ export function VaultMaintenance(): ReactNode {
 
   useEffect(() => {
     const { fileStore } = services;
-    // The user can do nothing about a failure, and the next launch repeats both steps.
     void Promise.allSettled([
       fileStore.deleteDirectory(fileStore.getCacheUri(DECRYPTED_DIRECTORY)),
       keyRing.deleteUnusedSecrets(),
