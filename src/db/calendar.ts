@@ -64,9 +64,16 @@ export type MonthDateCount = CalendarMonth & { dateCount: number };
 
 /** Returns each month that has a planned or done date. */
 export function countDatesByMonth(reader: Reader): Promise<MonthDateCount[]> {
+  // Counting by day first reads only the covering index, in its own order.
   return reader.selectRows(
     `SELECT CAST(substr(localDay, 1, 4) AS INTEGER) AS year, CAST(substr(localDay, 6, 2) AS INTEGER) AS month,
-       count(*) AS dateCount
-     ${VISIBLE_DATES_SQL} WHERE status <> 'cancelled' GROUP BY year, month`,
+       sum(dayDateCount) AS dateCount
+     FROM (
+       SELECT localDay, count(*) AS dayDateCount FROM date_entries INDEXED BY date_entries_by_day
+       WHERE deletedAt IS NULL AND status <> 'cancelled'
+         AND profileId IN (SELECT id FROM profiles WHERE deletedAt IS NULL)
+       GROUP BY localDay
+     )
+     GROUP BY year, month`,
   );
 }

@@ -27,9 +27,11 @@ export function mergeDateDetails(
   { initial, edited, stored }: Versions<DateDetails>,
   now: number,
 ): DateDetails {
+  // Only a done date has a rating, so a new rating also asserts the status.
+  const isStatusEdited = edited.status !== initial.status || edited.rating !== initial.rating;
   const merged: DateDetails = {
     person: edited.person.id === initial.person.id ? stored.person : edited.person,
-    status: edited.status === initial.status ? stored.status : edited.status,
+    status: isStatusEdited ? edited.status : stored.status,
     start: isShallowEqual(edited.start, initial.start) ? stored.start : edited.start,
     place: isShallowEqual(edited.place, initial.place) ? stored.place : edited.place,
     rating: edited.rating === initial.rating ? stored.rating : edited.rating,
