@@ -1,6 +1,4 @@
 import { expect } from "@playwright/test";
-import { addMonths } from "date-fns/addMonths";
-import { format } from "date-fns/format";
 
 import { test } from "./support/fixtures";
 import type { PreviewApp } from "./support/preview-app";
@@ -13,13 +11,14 @@ async function swipeToNextMonth(app: PreviewApp) {
   await app.page.mouse.down();
   await app.page.mouse.move(100, y, { steps: 10 });
   await app.page.mouse.up();
-  await expect(app.findByRole("button", format(addMonths(new Date(), 1), "MMMM yyyy"))).toBeVisible();
+  await expect(app.findByRole("button", "February 2027")).toBeVisible();
 }
 
 const requestedOrigins = new Set<string>();
 
 // A hook runs before the `app` fixture loads the page, so the first launch is recorded too.
-test.beforeEach(({ context }) => {
+test.beforeEach(async ({ context }) => {
+  await context.clock.setSystemTime("2027-01-08T20:00:00Z");
   requestedOrigins.clear();
   context.on("request", (request) => requestedOrigins.add(new URL(request.url()).origin));
 });

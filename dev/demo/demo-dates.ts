@@ -8,7 +8,8 @@ import type { DemoDate } from "./demo-people";
 import { getDemoTime } from "./demo-time";
 
 const ENTRY_DELAY_MS = 180 * MINUTE_MS;
-const REMINDER_LEAD_MINUTES = 120;
+const REMINDER_LEAD_MINUTES = 1440;
+const MIN_REMINDER_DAY_OFFSET = 14;
 
 /** Venues of the sample town. Any other demo place is only a name. */
 const VENUES: Record<string, { street: string; lat: number; lng: number }> = {
@@ -49,7 +50,7 @@ export async function addDemoDates(
         place: createDemoPlace(place),
         rating,
         notes,
-        reminderLeadMinutes: day > 0 ? REMINDER_LEAD_MINUTES : null,
+        reminderLeadMinutes: day >= MIN_REMINDER_DAY_OFFSET ? REMINDER_LEAD_MINUTES : null,
       },
     );
   }

@@ -8,7 +8,7 @@ import { formatTime } from "@/domain/date-format";
 import { toDeviceTime } from "@/domain/local-time";
 
 import { countDatesByMonth, listBirthdays, readMonthContents } from "./calendar";
-import { listDayDates } from "./date-summaries";
+import { listDatesInRange } from "./date-summaries";
 
 const JANUARY = { year: 2027, month: 1 };
 
@@ -55,7 +55,7 @@ it("keeps a date on 31 December at 20:00 in Los Angeles there when it is read in
   await saveDate(database, { start: toDeviceTime(new Date(2026, 11, 31, 20).getTime()) });
 
   setDeviceTimeZone("Asia/Tokyo");
-  const [date] = await listDayDates(database, "2026-12-31");
+  const [date] = await listDatesInRange(database, { firstDay: "2026-12-31", lastDay: "2026-12-31" });
 
   expect(formatTime(date.start, true)).toBe("20:00");
   expect(await countDatesByMonth(database)).toEqual([{ year: 2026, month: 12, dateCount: 1 }]);
@@ -68,7 +68,7 @@ it("marks every date of a day, and counts all but the cancelled ones", async () 
 
   const { dateCount, days } = await readMonthContents(database, JANUARY);
 
-  expect(days.get("2027-01-07").dateStatuses).toEqual(["done", "planned", "cancelled"]);
+  expect(days.get("2027-01-07").dates.map(({ status }) => status)).toEqual(["done", "planned", "cancelled"]);
   expect(dateCount).toBe(2);
 });
 

@@ -7,7 +7,7 @@ import {
   listBirthdayOccurrences,
   type PersonWithBirthday,
 } from "@/domain/calendar";
-import type { DateStatus } from "@/domain/date-entry";
+import type { DateStatus, DateSummary } from "@/domain/date-entry";
 import { type LocalDay, splitLocalDay } from "@/domain/local-time";
 
 import type { Reader } from "./database";
@@ -40,17 +40,20 @@ export async function readMonthContents(reader: Reader, month: CalendarMonth): P
   const range = getMonthRange(month);
   const days = new Map<LocalDay, DayContents>();
   function getDayContents(localDay: LocalDay): DayContents {
-    const contents = days.get(localDay) ?? { dateStatuses: [], birthdays: [], memoryCount: 0 };
+    const contents = days.get(localDay) ?? { dates: [], birthdays: [], memoryCount: 0 };
     days.set(localDay, contents);
     return contents;
   }
 
-  const dates = await reader.selectRows<{ localDay: LocalDay; status: DateStatus }>(
-    `SELECT localDay, status ${VISIBLE_DATES_SQL} WHERE localDay BETWEEN ? AND ?
+  const dates = await reader.selectRows<DateSummary["person"] & { localDay: LocalDay; status: DateStatus }>(
+    `SELECT localDay, status, profiles.id, name, ${COVER_PATH_SQL} AS coverPath
+     ${VISIBLE_DATES_SQL} WHERE localDay BETWEEN ? AND ?
      ORDER BY status = 'cancelled', status`,
     [range.firstDay, range.lastDay],
   );
-  for (const { localDay, status } of dates) getDayContents(localDay).dateStatuses.push(status);
+  for (const { localDay, status, ...person } of dates) {
+    getDayContents(localDay).dates.push({ status, person });
+  }
   for (const birthday of await listBirthdays(reader, range)) {
     getDayContents(birthday.localDay).birthdays.push(birthday);
   }

@@ -1,5 +1,5 @@
+import type { DayRange } from "@/domain/calendar";
 import type { DateEntry, DateSummary } from "@/domain/date-entry";
-import type { LocalDay } from "@/domain/local-time";
 import type { SqlValue } from "@/services/sql-connection";
 
 import type { Reader } from "./database";
@@ -48,7 +48,10 @@ export function listProfileDates(reader: Reader, profileId: string): Promise<Dat
   return selectDateSummaries(reader, "WHERE profileId = ? ORDER BY startAt DESC, dates.id", [profileId]);
 }
 
-/** Returns the dates of one day, earliest first. */
-export function listDayDates(reader: Reader, localDay: LocalDay): Promise<DateSummary[]> {
-  return selectDateSummaries(reader, "WHERE localDay = ? ORDER BY startAt, dates.id", [localDay]);
+/** Returns the dates on the days of a range, earliest first. */
+export function listDatesInRange(reader: Reader, { firstDay, lastDay }: DayRange): Promise<DateSummary[]> {
+  return selectDateSummaries(reader, "WHERE localDay BETWEEN ? AND ? ORDER BY startAt, dates.id", [
+    firstDay,
+    lastDay,
+  ]);
 }

@@ -1,5 +1,5 @@
 import { countDaysInMonth, getBirthdayInYear } from "./birthday";
-import type { DateStatus, DateSummary } from "./date-entry";
+import type { DateSummary } from "./date-entry";
 import { createLocalDay, type DayParts, type LocalDay, splitLocalDay } from "./local-time";
 
 export const DAYS_PER_WEEK = 7;
@@ -27,7 +27,7 @@ export type PersonWithBirthday = DateSummary["person"] & {
 
 /** What a calendar cell marks. */
 export interface DayContents {
-  dateStatuses: DateStatus[];
+  dates: Pick<DateSummary, "status" | "person">[];
   birthdays: BirthdayOccurrence[];
   memoryCount: number;
 }

@@ -14,6 +14,7 @@ function listInvalidFields(overrides, storedDate = null) {
 
 it.each([
   [{}, 12, "done 2027-01-08 12:00"],
+  [{ status: "done" }, 1, "done 2027-01-07 19:00"],
   [{ status: "done" }, 23, "done 2027-01-08 19:00"],
   [{ status: "planned" }, 12, "planned 2027-01-08 19:00"],
   [{ status: "planned" }, 20, "planned 2027-01-09 19:00"],

@@ -11,6 +11,7 @@ import { idSchema, notesSchema, scoreSchema, zonedTimeSchema } from "./fields";
 import {
   getDeviceDay,
   getLocalDay,
+  getTimeOfDay,
   type LocalDay,
   MINUTE_MS,
   splitLocalDay,
@@ -27,6 +28,7 @@ export interface DateFormValues extends Omit<DateDetails, "person"> {
 export const EMPTY_PLACE: PlaceFields = { name: "", address: "", lat: null, lng: null };
 
 const DEFAULT_START_HOUR = 19;
+const MORNING_END_HOUR = 10;
 const START_ROUNDING_MS = 15 * MINUTE_MS;
 
 /** The editor's route parameters. Any link can supply them, so an invalid one is ignored. */
@@ -58,6 +60,8 @@ function getDefaultStartTimestamp({ status, day }: DatePrefill, now: number): nu
   const tonight = getEveningTimestamp(today);
   if (status === "planned") return tonight > now ? tonight : getEveningTimestamp(today, 1);
   if (day && !status) return tonight;
+  // A date that is logged early in the day was most likely last night's.
+  if (!day && getTimeOfDay(toDeviceTime(now)).hour < MORNING_END_HOUR) return getEveningTimestamp(today, -1);
   return Math.min(tonight, now - (now % START_ROUNDING_MS));
 }
 

@@ -8,6 +8,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapElement("radio", "Dates");
   await captureScreen("profile-section");
   await app.openPath(`${new URL(app.page.url()).pathname}/dates`);
+  await app.findByRole("heading", "All dates").waitFor();
   await captureScreen("all-dates");
   await app.tapButton(/^Botanical Garden,/);
   await captureScreen("editor");
@@ -18,9 +19,14 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("person-search");
 
   await app.openPath("/dates/new?status=done");
+  await app.findByRole("button", /^Maya,/).waitFor();
   await captureScreen("new");
   await app.tapButton("Save date");
   await captureScreen("missing-person");
+  await app.tapButton(/^Theo,/);
+  await app.tapScore("Rating", 9);
+  await app.fillField("Place", "Riv");
+  await captureScreen("place-suggestions");
 
   await app.openPath("/dates/new?status=planned");
   await app.fillField("Search or add a name", LONGEST_NAME);
@@ -28,8 +34,11 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapButton(/^Reminder,/);
   await captureScreen("reminder-options");
   await app.tapElement("radio", "1 day before");
-  await captureScreen("planned-with-error");
+  await captureScreen("planned");
+  await app.page.getByText(/to your profiles right away/).scrollIntoViewIfNeeded();
+  await captureScreen("new-person");
 
   await app.openPath("/dates/unknown");
+  await app.findByRole("button", "Open the calendar").waitFor();
   await captureScreen("not-found");
 };

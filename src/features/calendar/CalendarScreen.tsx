@@ -17,6 +17,7 @@ import { useToday } from "@/services/use-today";
 import { SPACING, useIsTwoPane } from "@/theme/layout";
 
 import { DayAgenda } from "./DayAgenda";
+import { MonthAgenda } from "./MonthAgenda";
 import { MonthCard } from "./MonthCard";
 
 interface Selection {
@@ -28,9 +29,7 @@ interface Selection {
 /** Returns today, or in another month its first day with a date, so that browsing shows something to read. */
 function getDefaultDay({ month, days }: MonthContents, today: LocalDay): LocalDay {
   if (isDayInMonth(today, month)) return today;
-  const daysWithDates = [...days]
-    .filter(([, { dateStatuses }]) => dateStatuses.length > 0)
-    .map(([day]) => day);
+  const daysWithDates = [...days].filter(([, { dates }]) => dates.length > 0).map(([day]) => day);
   return daysWithDates.sort()[0] ?? getMonthRange(month).firstDay;
 }
 
@@ -84,6 +83,7 @@ export function CalendarScreen(): ReactNode {
                 birthdays={contents.days.get(selectedDay)?.birthdays ?? []}
                 onAddDate={addDate}
               />
+              {isTwoPane && <MonthAgenda month={contents.month} excludedDay={selectedDay} today={today} />}
             </View>
           </View>
         )}

@@ -4,7 +4,7 @@ import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
 import { QueryContent } from "@/components/QueryContent";
 import { SectionHeader } from "@/components/SectionHeader";
-import { listDayDates } from "@/db/date-summaries";
+import { listDatesInRange } from "@/db/date-summaries";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import type { BirthdayOccurrence } from "@/domain/calendar";
 import { formatDay } from "@/domain/date-format";
@@ -22,9 +22,13 @@ interface DayAgendaProps {
 
 /** The dates, birthdays and memories of one day. */
 export function DayAgenda({ day, today, birthdays, onAddDate }: DayAgendaProps): ReactNode {
-  const query = useDatabaseQuery(["dayDates", day], (reader) => listDayDates(reader, day), {
-    keepsPreviousData: true,
-  });
+  const query = useDatabaseQuery(
+    ["dayDates", day],
+    (reader) => listDatesInRange(reader, { firstDay: day, lastDay: day }),
+    {
+      keepsPreviousData: true,
+    },
+  );
   const isPast = day < today;
 
   return (

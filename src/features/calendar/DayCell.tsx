@@ -3,13 +3,14 @@ import { View } from "react-native";
 
 import { AppText, type ForegroundColor } from "@/components/AppText";
 import { GradientFill } from "@/components/GradientFill";
+import { Avatar } from "@/components/Portrait";
 import { Touchable } from "@/components/Touchable";
 import type { DayContents } from "@/domain/calendar";
 import { dateStatusSchema } from "@/domain/date-entry";
 import { formatDay } from "@/domain/date-format";
 import { type LocalDay, splitLocalDay } from "@/domain/local-time";
 import { formatCount } from "@/domain/text-format";
-import { RADII, useIsTwoPane } from "@/theme/layout";
+import { useIsTwoPane } from "@/theme/layout";
 import { createThemedStyles, useTheme } from "@/theme/theme-context";
 
 import { DayMarkers } from "./DayMarkers";
@@ -24,9 +25,13 @@ interface DayCellProps {
   onPress(): void;
 }
 
-function describeContents({ dateStatuses, birthdays, memoryCount }: DayContents): string[] {
+const CELL_RADIUS = 14;
+const AVATAR_SIZE = 28;
+const MAX_AVATAR_COUNT = 2;
+
+function describeContents({ dates, birthdays, memoryCount }: DayContents): string[] {
   const dateCounts = dateStatusSchema.options.flatMap((status) => {
-    const dateCount = dateStatuses.filter((dateStatus) => dateStatus === status).length;
+    const dateCount = dates.filter((date) => date.status === status).length;
     return dateCount > 0 ? [formatCount(dateCount, `${status} date`)] : [];
   });
   return [
@@ -41,6 +46,7 @@ export function DayCell({ day, today, contents, isInMonth, isSelected, onPress }
   const styles = useStyles();
   const isLarge = useIsTwoPane();
   const unselectedColor: ForegroundColor = isInMonth ? "textPrimary" : "textSecondary";
+  const people = contents ? [...contents.dates, ...contents.birthdays].map(({ person }) => person) : [];
   const labelParts = [
     formatDay(day, today, "long"),
     ...(day === today ? ["today"] : []),
@@ -58,7 +64,7 @@ export function DayCell({ day, today, contents, isInMonth, isSelected, onPress }
       <View style={[styles.cell, isLarge && styles.largeCell]}>
         {isInMonth && <View style={[styles.fill, !contents && styles.emptyFill]} />}
         {day === today && <View style={[styles.fill, styles.todayOutline]} />}
-        {isSelected && <GradientFill colors={colors.buttonBackground} borderRadius={RADII.field} />}
+        {isSelected && <GradientFill colors={colors.buttonBackground} borderRadius={CELL_RADIUS} />}
         <AppText
           variant={isLarge ? "subheading" : "body"}
           weight={isInMonth ? "semibold" : "regular"}
@@ -67,6 +73,15 @@ export function DayCell({ day, today, contents, isInMonth, isSelected, onPress }
         >
           {splitLocalDay(day).day}
         </AppText>
+        {isLarge && (
+          <View style={styles.avatars}>
+            {people.slice(0, MAX_AVATAR_COUNT).map((person, index) => (
+              <View key={index} style={styles.avatar}>
+                <Avatar person={person} size={AVATAR_SIZE} />
+              </View>
+            ))}
+          </View>
+        )}
         <DayMarkers contents={contents} isSelected={isSelected} isLarge={isLarge} />
       </View>
     </Touchable>
@@ -75,12 +90,14 @@ export function DayCell({ day, today, contents, isInMonth, isSelected, onPress }
 
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { flex: 1, padding: 1.5 },
-  cell: { minHeight: 47, alignItems: "center", justifyContent: "center", paddingTop: 6 },
-  largeCell: { minHeight: 78, margin: 1.5, paddingTop: 14 },
+  cell: { minHeight: 44, alignItems: "center", justifyContent: "center", paddingTop: 6 },
+  largeCell: { minHeight: 78, margin: 1.5 },
+  avatars: { height: AVATAR_SIZE, marginVertical: 2, flexDirection: "row" },
+  avatar: { marginHorizontal: -5 },
   fill: {
     position: "absolute",
     inset: 0,
-    borderRadius: RADII.field,
+    borderRadius: CELL_RADIUS,
     backgroundColor: colors.inputBackground,
   },
   emptyFill: { opacity: 0.35 },

@@ -15,11 +15,11 @@ const MAX_MARKER_COUNT = 4;
 const PERMANENT_LEGEND_KINDS: MarkerKind[] = ["done", "planned", "birthday"];
 
 /** Dots give way to the icons when a day has more than fits in its cell. */
-function listMarkerKinds({ dateStatuses, birthdays, memoryCount }: DayContents): MarkerKind[] {
+function listMarkerKinds({ dates, birthdays, memoryCount }: DayContents): MarkerKind[] {
   const iconKinds: MarkerKind[] = [];
   if (birthdays.length > 0) iconKinds.push("birthday");
   if (memoryCount > 0) iconKinds.push("memory");
-  return [...dateStatuses.slice(0, MAX_MARKER_COUNT - iconKinds.length), ...iconKinds];
+  return [...dates.slice(0, MAX_MARKER_COUNT - iconKinds.length).map(({ status }) => status), ...iconKinds];
 }
 
 interface MarkerStyleProps {
@@ -33,14 +33,14 @@ function Marker({
   isLarge = false,
 }: MarkerStyleProps & { kind: MarkerKind }): ReactNode {
   const { colors } = useTheme();
-  const iconSize = isLarge ? 14 : 10;
+  const iconSize = isLarge ? 12 : 10;
   if (kind === "birthday")
     return <Icon name="gift" size={iconSize} color={isSelected ? "buttonText" : "negative"} />;
   if (kind === "memory")
     return <Icon name="image" size={iconSize} color={isSelected ? "buttonText" : "textSecondary"} />;
 
   const color = isSelected ? colors.buttonText : colors.textPrimary;
-  const size = isLarge ? 8 : 6;
+  const size = isLarge ? 7 : 6;
   return (
     <View
       style={{
@@ -84,7 +84,7 @@ export function MarkerLegend({ days }: { days: DayContents[] }): ReactNode {
 
 const styles = StyleSheet.create({
   markers: { height: 11, flexDirection: "row", alignItems: "center", gap: 2 },
-  largeMarkers: { height: 22, gap: SPACING.xs },
+  largeMarkers: { height: 15, gap: SPACING.xs },
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",

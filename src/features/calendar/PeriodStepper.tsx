@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -17,6 +17,9 @@ interface PeriodStepperProps {
   onPressTitle(): void;
 }
 
+/** The narrowest window in which "September 2026" fits between the arrows as a heading. */
+const MIN_LARGE_TITLE_WIDTH = 350;
+
 export function PeriodStepper({
   title,
   titleHint,
@@ -24,6 +27,7 @@ export function PeriodStepper({
   onStep,
   onPressTitle,
 }: PeriodStepperProps): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -39,7 +43,7 @@ export function PeriodStepper({
         style={styles.titleButton}
       >
         <AppText
-          variant="heading"
+          variant={width < MIN_LARGE_TITLE_WIDTH ? "subheading" : "heading"}
           align="center"
           aria-live="polite"
           maxFontSizeMultiplier={1.4}

@@ -20,7 +20,7 @@ interface DateRowProps {
   date: DateSummary;
   today: LocalDay;
   /** What the rows of the list have in common, which each row then leaves out. */
-  groupedBy: "person" | "day" | "status";
+  groupedBy: "person" | "day" | "month" | "status";
 }
 
 /** A date in a `ListCard`. Opens the editor. */
@@ -41,6 +41,7 @@ export function DateRow({ date, today, groupedBy }: DateRowProps): ReactNode {
 
   const startText = formatStart();
   const outcome = rating === null ? statusLabel : `Rated ${rating} out of ${MAX_SCORE}`;
+  const hasInlineStatus = groupedBy === "day" || groupedBy === "month";
   const hasPill = rating !== null || groupedBy === "person";
 
   return (
@@ -51,7 +52,7 @@ export function DateRow({ date, today, groupedBy }: DateRowProps): ReactNode {
     >
       {groupedBy !== "person" && <Avatar person={date.person} />}
       <View style={styles.texts}>
-        <AppText variant="overline">{joinDetails([startText, groupedBy === "day" && statusLabel])}</AppText>
+        <AppText variant="overline">{joinDetails([startText, hasInlineStatus && statusLabel])}</AppText>
         <AppText
           variant="subheading"
           color={status === "cancelled" ? "textSecondary" : "textPrimary"}

@@ -91,7 +91,7 @@ export function PersonPicker({
             <ListRow
               icon="person-add-outline"
               title={`Add ${typedName}`}
-              subtitle="Someone new"
+              subtitle="As someone new"
               trailing={null}
               onPress={() => selectPerson({ id: null, name: typedName })}
             />

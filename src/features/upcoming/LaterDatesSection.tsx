@@ -24,7 +24,7 @@ export function LaterDatesSection({ dates, totalCount, today }: LaterDatesSectio
   };
   return (
     <>
-      <SectionHeader title="After that" action={hiddenCount > 0 ? calendarAction : undefined} />
+      <SectionHeader title="Later dates" action={hiddenCount > 0 ? calendarAction : undefined} />
       <ListCard>
         {dates.map((date) => (
           <DateRow key={date.id} date={date} today={today} groupedBy="status" />

@@ -10,11 +10,12 @@ import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import { readUpNext } from "@/db/up-next";
 import { formatDay } from "@/domain/date-format";
 import { getDeviceDay } from "@/domain/local-time";
+import { BirthdayRow } from "@/features/dates/BirthdayRow";
+import { ExpandableSection } from "@/features/dates/ExpandableSection";
 import { DueRemindersSection } from "@/features/reminders/DueRemindersSection";
 import { useNow } from "@/services/use-now";
 import { SPACING, useIsTwoPane } from "@/theme/layout";
 
-import { BirthdaysSection } from "./BirthdaysSection";
 import { LaterDatesSection } from "./LaterDatesSection";
 import { NextDateCard } from "./NextDateCard";
 import { NoPlansCard } from "./NoPlansCard";
@@ -63,7 +64,12 @@ export function UpNextScreen(): ReactNode {
             <View style={columnStyle}>
               <DueRemindersSection />
               <LaterDatesSection dates={laterDates} totalCount={laterDateCount} today={today} />
-              <BirthdaysSection birthdays={birthdays} today={today} />
+              <ExpandableSection
+                title="Birthdays"
+                rows={birthdays.map((birthday) => (
+                  <BirthdayRow key={birthday.person.id} birthday={birthday} today={today} />
+                ))}
+              />
             </View>
           </View>
         )}

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { type FieldErrors, useController, useForm } from "react-hook-form";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -94,9 +94,11 @@ export function DateForm({ storedDate, defaultValues, requestedStatus }: DateFor
   }
 
   // The invalid field can be scrolled out of view.
-  function reportInvalidForm(): void {
+  function reportInvalidForm(errors: FieldErrors<DateFormValues>): void {
+    const error =
+      errors.person ?? errors.start ?? errors.place?.name ?? errors.reminderLeadMinutes ?? errors.notes;
     playHaptic("error");
-    showToast({ message: "Not saved yet. Check the message in red." });
+    showToast({ message: `Not saved yet. ${error?.message ?? ""}` });
   }
 
   return (
@@ -154,7 +156,11 @@ export function DateForm({ storedDate, defaultValues, requestedStatus }: DateFor
         />
       </Card>
       {personField.value && (
-        <ProfileUpdatesSection person={personField.value} onProfileCreated={personField.onChange} />
+        <ProfileUpdatesSection
+          title={statusField.value === "done" ? "While it's fresh" : "On their profile"}
+          person={personField.value}
+          onProfileCreated={personField.onChange}
+        />
       )}
       {storedDate && <DeleteDateButton dateId={storedDate.id} onDeleted={closeEditor} />}
     </ScreenContainer>

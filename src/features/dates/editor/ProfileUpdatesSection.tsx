@@ -14,6 +14,7 @@ import { ScoresSheet } from "@/features/ratings/ScoresSheet";
 import { usePersonOverview } from "./use-person-overview";
 
 interface ProfileUpdatesSectionProps {
+  title: string;
   person: DatePerson;
   onProfileCreated(person: DatePerson): void;
 }
@@ -21,7 +22,11 @@ interface ProfileUpdatesSectionProps {
 type SheetName = "flag" | "scores";
 
 /** Flags, scores and media belong to the profile and are saved at once, so someone new gets a profile first. */
-export function ProfileUpdatesSection({ person, onProfileCreated }: ProfileUpdatesSectionProps): ReactNode {
+export function ProfileUpdatesSection({
+  title,
+  person,
+  onProfileCreated,
+}: ProfileUpdatesSectionProps): ReactNode {
   const overview = usePersonOverview(person);
   const [openSheet, setOpenSheet] = useState<{ name: SheetName; profileId: string } | null>(null);
   // A second tap can start before `person` has the id that the first one created.
@@ -52,12 +57,12 @@ export function ProfileUpdatesSection({ person, onProfileCreated }: ProfileUpdat
 
   return (
     <>
-      <SectionHeader title="While it's fresh" />
+      <SectionHeader title={title} />
       <ListCard>
         <ListRow
           icon="flag-outline"
           title="Add a flag"
-          subtitle={latestFlag ? `Latest: ${latestFlag.text}` : "A good sign, or one that gave you pause"}
+          subtitle={latestFlag ? `Latest: ${latestFlag.text}` : "A green one or a red one"}
           onPress={() => showSheet("flag")}
         />
         <ListRow
