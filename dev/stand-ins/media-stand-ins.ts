@@ -1,6 +1,18 @@
+import { VideoPlayer } from "@/platform/VideoPlayer";
 import type { MediaServices } from "@/services/media-services";
 import type { CoreServices } from "@/services/services";
 
-export function createMediaStandIns(_core: CoreServices): MediaServices {
-  return {};
+import { createSampleCamera } from "./camera";
+import { createBrowserMediaEncoder } from "./media-encoder";
+import { createBrowserMediaPicker } from "./media-picker";
+import { createSampleTextRecognizer } from "./text-recognizer";
+
+export function createMediaStandIns({ fileStore }: CoreServices): MediaServices {
+  return {
+    mediaPicker: createBrowserMediaPicker(fileStore),
+    mediaEncoder: createBrowserMediaEncoder(fileStore),
+    textRecognizer: createSampleTextRecognizer(fileStore),
+    camera: createSampleCamera(fileStore),
+    VideoPlayer,
+  };
 }

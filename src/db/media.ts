@@ -1,12 +1,18 @@
 import type { LocalDay } from "@/domain/local-time";
 import { type Media, mediaFieldsSchema, type MediaItem, type MediaPaths } from "@/domain/media";
-import { type MediaVariant, PATH_COLUMNS } from "@/domain/media-paths";
+import { ENCRYPTED_SUFFIX, type MediaVariant, PATH_COLUMNS } from "@/domain/media-paths";
+import type { ProfileMedia } from "@/domain/profile-media";
 import type { SqlValue } from "@/services/sql-connection";
 
 import type { Reader, Transaction } from "./database";
+import { deleteRecord, MARK_EDITED_SQL, restoreRecord } from "./records";
 
-/** The only definition of the media that may appear outside the Vault. Use it as a subquery. */
-export const VISIBLE_MEDIA_SQL = "SELECT * FROM media WHERE deletedAt IS NULL AND vaulted = 0";
+/**
+ * The only definition of the media that may appear outside the Vault. Use it as a subquery.
+ * An item that another device moved out of the Vault appears once its files here are decrypted.
+ */
+export const VISIBLE_MEDIA_SQL = `SELECT * FROM media WHERE deletedAt IS NULL AND vaulted = 0
+  AND (localUri GLOB '*${ENCRYPTED_SUFFIX}' OR thumbnailUri GLOB '*${ENCRYPTED_SUFFIX}') IS NOT TRUE`;
 
 /** Returns an expression for queries on `profiles`: `column` of the chosen cover, or else of the first photo. */
 function buildCoverSql(column: "id" | "thumbnailUri"): string {
@@ -47,12 +53,14 @@ export function listProfileMedia(reader: Reader, profileId: string): Promise<Med
   );
 }
 
-export async function findCoverMediaId(reader: Reader, profileId: string): Promise<string | null> {
-  const [row] = await reader.selectRows<{ mediaId: string | null }>(
-    `SELECT ${buildCoverSql("id")} AS mediaId FROM profiles WHERE id = ?`,
+/** Returns null when the profile is missing or deleted. */
+export async function readProfileMedia(reader: Reader, profileId: string): Promise<ProfileMedia | null> {
+  const [profile] = await reader.selectRows<Omit<ProfileMedia, "items">>(
+    `SELECT name AS profileName, ${buildCoverSql("id")} AS coverMediaId
+     FROM profiles WHERE id = ? AND deletedAt IS NULL`,
     [profileId],
   );
-  return row?.mediaId ?? null;
+  return profile ? { ...profile, items: await listProfileMedia(reader, profileId) } : null;
 }
 
 /** Returns the visible media taken from `firstDay` to `lastDay`, both included, oldest first. */
@@ -77,4 +85,28 @@ export async function setMediaPath(
     path,
     mediaId,
   ]);
+}
+
+/** Labels share their photo's `deletedAt`, so that they are restored and purged with it. */
+export async function deleteMedia(transaction: Transaction, mediaIds: string[]): Promise<void> {
+  for (const mediaId of mediaIds) {
+    await deleteRecord(transaction, "media", mediaId);
+    await transaction.writeRows(
+      "photo_labels",
+      `UPDATE photo_labels SET deletedAt = ?, ${MARK_EDITED_SQL} WHERE mediaId = ? AND deletedAt IS NULL`,
+      [transaction.now, transaction.now, mediaId],
+    );
+  }
+}
+
+export async function restoreMedia(transaction: Transaction, mediaIds: string[]): Promise<void> {
+  for (const mediaId of mediaIds) {
+    await transaction.writeRows(
+      "photo_labels",
+      `UPDATE photo_labels SET deletedAt = NULL, ${MARK_EDITED_SQL}
+       WHERE mediaId = ? AND deletedAt = (SELECT deletedAt FROM media WHERE id = ?)`,
+      [transaction.now, mediaId, mediaId],
+    );
+    await restoreRecord(transaction, "media", mediaId);
+  }
 }

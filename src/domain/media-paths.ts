@@ -9,7 +9,7 @@ export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 export const PATH_COLUMNS = { original: "localUri", thumbnail: "thumbnailUri" } as const;
 
-const ENCRYPTED_SUFFIX = ".encrypted";
+export const ENCRYPTED_SUFFIX = ".encrypted";
 
 export function getPlainPath(media: Pick<Media, "id" | "fileExtension">, variant: MediaVariant): string {
   const fileExtension = variant === "original" ? media.fileExtension : "jpg";
@@ -24,3 +24,10 @@ export function getEncryptedPath(media: Pick<Media, "id">, variant: MediaVariant
 export function isEncryptedPath(path: string): boolean {
   return path.endsWith(ENCRYPTED_SUFFIX);
 }
+
+/** The subdirectories of the cache directory in which the picker, the encoder and the camera leave their output. */
+export const IMPORT_CACHE_DIRECTORIES = {
+  picker: "ImagePicker",
+  encoder: "ImageManipulator",
+  camera: "Camera",
+};

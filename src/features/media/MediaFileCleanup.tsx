@@ -1,5 +1,49 @@
-import type { ReactNode } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useEffect } from "react";
 
+import { showToast } from "@/components/ToastHost";
+import { useDatabase } from "@/db/hooks/database-context";
+import { deleteUnreferencedFiles } from "@/db/media-files";
+import { IMPORT_CACHE_DIRECTORIES } from "@/domain/media-paths";
+import { useServices } from "@/services/services-context";
+
+import { IMPORT_SCOPE } from "./import/import-scope";
+import { formatImportSummary } from "./import/import-summary";
+import { importPendingSelection } from "./import/library-picker";
+
+/** At launch, finishes or removes what an interrupted import left. After each purge, removes the purged files. */
 export function MediaFileCleanup(): ReactNode {
-  return null; // PENDING
+  const database = useDatabase();
+  const services = useServices();
+  const { fileStore } = services;
+
+  const { mutate: finishPendingImport } = useMutation({
+    scope: IMPORT_SCOPE,
+    mutationFn: () => importPendingSelection(database, services),
+    onSuccess: (result) => result && showToast({ message: formatImportSummary(result) }),
+    meta: { errorMessage: "The photos you chose weren't added. Please choose them again." },
+  });
+  // The two deletions show no error, because the user cannot act on one and the next launch repeats them.
+  const { mutate: deleteTemporaryFiles } = useMutation({
+    scope: IMPORT_SCOPE,
+    async mutationFn() {
+      for (const directory of Object.values(IMPORT_CACHE_DIRECTORIES)) {
+        await fileStore.deleteDirectory(fileStore.getCacheUri(directory));
+      }
+    },
+  });
+  const { mutate: deletePurgedFiles } = useMutation({
+    mutationFn: () => deleteUnreferencedFiles(database, fileStore),
+  });
+
+  useEffect(() => {
+    finishPendingImport();
+    deleteTemporaryFiles();
+    deletePurgedFiles();
+    return database.subscribeToChanges((changedTables) => {
+      if (changedTables.has("media") && changedTables.has("tombstones")) deletePurgedFiles();
+    });
+  }, [database, deletePurgedFiles, deleteTemporaryFiles, finishPendingImport]);
+
+  return null;
 }

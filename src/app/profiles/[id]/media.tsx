@@ -1,0 +1,1 @@
+export { ProfileMediaScreen as default } from "@/features/media/ProfileMediaScreen";

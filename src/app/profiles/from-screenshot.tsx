@@ -1,0 +1,1 @@
+export { ScreenshotImportScreen as default } from "@/features/screenshot-import/ScreenshotImportScreen";

@@ -1,0 +1,26 @@
+import { profileNameSchema } from "./profile";
+
+/** Pronouns follow the name as lower-case words joined by slashes, in every language. */
+const PRONOUNS_PATTERN = /(?:^|\s)\(?\p{Ll}{1,8}(?: ?\/ ?\p{Ll}{1,8})+\)?\s*$/u;
+/** Starts a tagline: "Maya | Ceramics". */
+const TAGLINE_SEPARATOR_PATTERN = /[|•]|\s[-–—·]\s/;
+const NON_NAME_CHARACTERS_PATTERN = /[^\p{L}\p{M}\p{Nd}'’.·・-]+|\p{Variation_Selector}/gu;
+/** A link, mention or list: the first line of a bio, which moves up when the profile has no name. */
+const BIO_PATTERN = /[@#]\w|https?:|www\.|\.\w{2,4}\/|,.*,/;
+const MAX_NAME_WORD_COUNT = 6;
+
+/** Returns the name in a display-name line without pronouns, tagline and symbols, or null when it holds none. */
+export function cleanDisplayName(text: string): string | null {
+  const [namePart = ""] = text
+    .normalize("NFKC")
+    .split(TAGLINE_SEPARATOR_PATTERN)
+    .filter((part) => /\p{L}/u.test(part));
+  if (BIO_PATTERN.test(namePart)) return null;
+
+  const words = namePart
+    .replace(PRONOUNS_PATTERN, "")
+    .split(NON_NAME_CHARACTERS_PATTERN)
+    .filter((word) => /\p{L}/u.test(word));
+  if (words.length > MAX_NAME_WORD_COUNT) return null;
+  return profileNameSchema.safeParse(words.join(" ")).data ?? null;
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, type Ref, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
+import { Carousel, type CarouselPanGesture, type CarouselRef } from "react-native-reanimated-carousel";
+
+import type { Size } from "@/domain/image-size";
+import type { MediaItem } from "@/domain/media";
+
+interface MediaPagerProps<Item extends MediaItem> {
+  ref?: Ref<CarouselRef>;
+  items: Item[];
+  /** The page to show when the pager mounts, is resized, or gains or loses items. */
+  index: number;
+  isSwipeEnabled?: boolean;
+  progress?: SharedValue<number>;
+  renderPage(item: Item, index: number): ReactNode;
+  onSwipeStart?(): void;
+  onIndexChange(index: number): void;
+}
+
+const PAGE_ANIMATION = { type: "timing", duration: 240 } as const;
+
+/** Leaves vertical drags and two-finger gestures to the scroll view around the pager and the photo inside it. */
+function configureSwipe(gesture: CarouselPanGesture): void {
+  gesture.activeOffsetX([-10, 10]).failOffsetY([-20, 20]).maxPointers(1);
+  gesture.config.touchAction = "pan-y";
+}
+
+/** Horizontal pages that fill the parent. Only the current page and its neighbours are mounted. */
+export function MediaPager<Item extends MediaItem>({
+  ref,
+  items,
+  index,
+  isSwipeEnabled = true,
+  progress,
+  renderPage,
+  onSwipeStart,
+  onIndexChange,
+}: MediaPagerProps<Item>): ReactNode {
+  const [{ width, height }, setSize] = useState<Size>(useWindowDimensions());
+
+  return (
+    <View
+      // A screen that another one covers can report an empty layout.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Carousel
+        key={`${width}:${items.length}`}
+        ref={ref}
+        data={items}
+        keyExtractor={({ id }) => id}
+        defaultIndex={index}
+        renderWindowSize={2}
+        scrollEnabled={isSwipeEnabled && items.length > 1}
+        animation={PAGE_ANIMATION}
+        progress={progress}
+        onConfigurePanGesture={configureSwipe}
+        onScrollStart={onSwipeStart}
+        onSnapToItem={onIndexChange}
+        renderItem={(page) => <View style={{ width, height }}>{renderPage(page.item, page.index)}</View>}
+        style={{ width, height }}
+      />
+    </View>
+  );
+}

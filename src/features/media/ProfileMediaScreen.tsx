@@ -1,0 +1,146 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { ScrollView } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
+import { EmptyState } from "@/components/EmptyState";
+import { IconButton } from "@/components/IconButton";
+import { QueryContent } from "@/components/QueryContent";
+import { ScreenContainer } from "@/components/ScreenContainer";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import type { Option } from "@/components/SegmentedControl";
+import { useScreenPadding } from "@/components/use-screen-padding";
+import { filterMedia, type MediaFilter, type ProfileMedia } from "@/domain/profile-media";
+
+import { useProfileMediaQuery } from "./media-queries";
+import { MediaGrid } from "./MediaGrid";
+import { NoMediaState } from "./NoMediaState";
+import { openViewer } from "./open-viewer";
+import { ProfileMediaActions } from "./ProfileMediaActions";
+import { useAddMedia } from "./use-add-media";
+import { useMediaSelection } from "./use-media-selection";
+
+const FILTER_OPTIONS: Option<MediaFilter>[] = [
+  { value: "all", label: "All" },
+  { value: "photo", label: "Photos" },
+  { value: "video", label: "Videos" },
+  { value: "screenshot", label: "Screenshots" },
+];
+
+export function ProfileMediaScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useProfileMediaQuery(id);
+  if (query.data) return <MediaBrowser profileId={id} profileMedia={query.data} />;
+
+  return (
+    <ScreenContainer header={<ScreenHeader navigation="back" overline="Your journal" title="Media" />}>
+      <QueryContent query={query}>
+        {() => (
+          <EmptyState
+            icon="person-outline"
+            title="This profile isn't here"
+            message="Its photos come back if you restore it."
+          >
+            <Button
+              variant="secondary"
+              label="Open Recently deleted"
+              onPress={() => router.push("/settings/recently-deleted")}
+            />
+          </EmptyState>
+        )}
+      </QueryContent>
+    </ScreenContainer>
+  );
+}
+
+function MediaBrowser({
+  profileId,
+  profileMedia,
+}: {
+  profileId: string;
+  profileMedia: ProfileMedia;
+}): ReactNode {
+  const padding = useScreenPadding();
+  const [filter, setFilter] = useState<MediaFilter>("all");
+  const items = filterMedia(profileMedia, filter);
+  const selection = useMediaSelection(items);
+  const addMedia = useAddMedia(profileId);
+  const { profileName } = profileMedia;
+  const hasMedia = profileMedia.items.length > 0;
+
+  const header = selection.isSelecting ? (
+    <ScreenHeader overline={profileName} title={`${selection.selectedItems.length} selected`}>
+      <IconButton icon="checkmark-done" label="Select all" onPress={selection.selectAllItems} />
+      <IconButton icon="close" label="Cancel selection" onPress={selection.stopSelecting} />
+    </ScreenHeader>
+  ) : (
+    <ScreenHeader navigation="back" overline={profileName} title="Media">
+      {items.length > 0 && <Chip label="Select" onPress={selection.startSelecting} />}
+      {hasMedia && (
+        <IconButton
+          variant="primary"
+          icon="add"
+          label="Add photos or videos"
+          disabled={addMedia.isImporting}
+          onPress={addMedia.openMenu}
+        />
+      )}
+    </ScreenHeader>
+  );
+
+  const emptyState = hasMedia ? (
+    <EmptyState icon="images-outline" title={`No ${filter}s`} message="Any that you add will show up here.">
+      <Button variant="secondary" label="Show everything" onPress={() => setFilter("all")} />
+    </EmptyState>
+  ) : (
+    <NoMediaState addMedia={addMedia} />
+  );
+
+  return (
+    <ScreenContainer
+      isScrollable={false}
+      isFullWidth
+      header={header}
+      footer={
+        selection.isSelecting && (
+          <ProfileMediaActions
+            profileId={profileId}
+            items={selection.selectedItems}
+            onFinished={selection.stopSelecting}
+          />
+        )
+      }
+    >
+      {hasMedia && (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Type"
+          showsHorizontalScrollIndicator={false}
+          style={{ flexGrow: 0 }}
+          contentContainerStyle={{ gap: 7, paddingHorizontal: padding.horizontal }}
+        >
+          {FILTER_OPTIONS.map(({ value, label }) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={label}
+              isSelected={value === filter}
+              onPress={() => setFilter(value)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <MediaGrid
+        key={filter}
+        items={items}
+        selection={selection}
+        coverMediaId={profileMedia.coverMediaId}
+        onOpenItem={(item) => openViewer(item, { filter })}
+        emptyState={emptyState}
+      />
+      {addMedia.sheets}
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon, type IconName } from "@/components/Icon";
+import { RADII, SPACING } from "@/theme/layout";
+import { MEDIA_COLORS } from "@/theme/media-colors";
+
+import { useViewer } from "./viewer-context";
+
+export interface ViewerMessageProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+/** A card in the middle of a viewer page, readable over a thumbnail. */
+export function ViewerMessage({ icon, title, message, children }: ViewerMessageProps): ReactNode {
+  const { barInsets } = useViewer();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[StyleSheet.absoluteFill, barInsets]}
+      contentContainerStyle={styles.page}
+    >
+      <View aria-live="polite" style={styles.card}>
+        <Icon name={icon} size={28} style={styles.icon} />
+        <AppText variant="subheading" role="heading" align="center">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: SPACING.screenEdge },
+  card: {
+    width: "100%",
+    maxWidth: 320,
+    gap: SPACING.sm,
+    padding: SPACING.screenEdge,
+    borderRadius: RADII.card,
+    backgroundColor: MEDIA_COLORS.barBackground,
+  },
+  icon: { alignSelf: "center" },
+});

@@ -1,0 +1,33 @@
+import { confirmAction } from "@/components/ConfirmationHost";
+import { showToast } from "@/components/ToastHost";
+import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
+import { deleteMedia, restoreMedia } from "@/db/media";
+import type { MediaItem } from "@/domain/media";
+import { formatMediaCount } from "@/domain/media-format";
+
+/** Returns a function that asks, deletes `items`, offers Undo and then calls `onDeleted`. */
+export function useMediaDeletion(): (items: MediaItem[], onDeleted?: () => void) => Promise<void> {
+  const deletion = useDatabaseMutation(deleteMedia);
+  const restoration = useDatabaseMutation(restoreMedia);
+
+  return async function deleteItems(items, onDeleted) {
+    const mediaIds = items.map(({ id }) => id);
+    const isConfirmed = await confirmAction({
+      title: `Delete ${formatMediaCount(items)}?`,
+      message: `This removes ${items.length === 1 ? "it" : "them"} from your journal. Your photo library isn't affected.`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    deletion.mutate(mediaIds, {
+      onSuccess() {
+        showToast({
+          message: `Deleted ${formatMediaCount(items)}`,
+          action: { label: "Undo", onPress: () => restoration.mutate(mediaIds) },
+        });
+        onDeleted?.();
+      },
+    });
+  };
+}
