@@ -56,6 +56,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one runs after expo-notifications has added the entitlement.
     "./plugins/without-push-entitlement",
+    "./plugins/without-ml-kit-telemetry",
     ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",

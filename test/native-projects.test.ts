@@ -98,6 +98,10 @@ describe("Android", () => {
     expect(readProjectFile(MANIFEST_PATH)).toContain('android:allowBackup="false"');
   });
 
+  it("unregisters the backend that uploads ML Kit's metrics", () => {
+    expect(readProjectFile(MANIFEST_PATH)).toMatch(/TransportBackendDiscovery" tools:node="remove"/);
+  });
+
   it("bundles the ringtones", () => {
     expect(readdirSync(path.join(projectDirectory, "android/app/src/main/res/raw"))).toEqual(RINGTONE_NAMES);
   });

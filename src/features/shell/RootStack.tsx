@@ -20,7 +20,14 @@ export function RootStack(): ReactNode {
   if (!isReady) return null;
 
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background[0] } }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        // iOS 26 goes back on a swipe from anywhere, which would take over sliders and carousels.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background[0] },
+      }}
+    >
       <Stack.Protected guard={isOnboarded}>
         <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
       </Stack.Protected>
