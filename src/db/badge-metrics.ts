@@ -10,7 +10,7 @@ import { MAX_SCORE } from "@/domain/fields";
 import { ZODIAC_SIGNS, type ZodiacSign } from "@/domain/zodiac";
 
 import type { Reader } from "./database";
-import { DONE_DATES_SQL } from "./done-dates";
+import { COUNTED_DATES_SQL, COUNTED_FLAGS_SQL } from "./counted-rows";
 
 export type MetricValues = Partial<Record<BadgeMetric, number>>;
 
@@ -28,7 +28,7 @@ function createSqlSource(metrics: BadgeMetric[], sql: string): MetricSource {
 async function readZodiacValues(reader: Reader): Promise<MetricValues> {
   const rows = await reader.selectRows<{ zodiac: ZodiacSign }>(
     `SELECT DISTINCT zodiac FROM profiles
-     WHERE zodiac IS NOT NULL AND EXISTS (SELECT 1 FROM (${DONE_DATES_SQL}) WHERE profileId = profiles.id)`,
+     WHERE zodiac IS NOT NULL AND EXISTS (SELECT 1 FROM (${COUNTED_DATES_SQL}) WHERE profileId = profiles.id)`,
   );
   const signs = rows.map(({ zodiac }) => zodiac);
   return { ...Object.fromEntries(signs.map((sign) => [sign, 1])), elementCount: countElements(signs) };
@@ -37,7 +37,7 @@ async function readZodiacValues(reader: Reader): Promise<MetricValues> {
 async function readCalendarValues(reader: Reader): Promise<MetricValues> {
   const days = await reader.selectRows<DayCount>(
     `SELECT unixepoch(localDay) / 86400 AS dayNumber, count(*) AS dateCount
-     FROM (${DONE_DATES_SQL}) GROUP BY localDay ORDER BY localDay`,
+     FROM (${COUNTED_DATES_SQL}) GROUP BY localDay ORDER BY localDay`,
   );
   return {
     maxDatesInSevenDays: countMaxDatesInSevenDays(days),
@@ -55,24 +55,24 @@ const METRIC_SOURCES: MetricSource[] = [
   createSqlSource(
     ["dateCount", "maxDatesWithProfile"],
     `SELECT total(rowCount) AS dateCount, coalesce(max(rowCount), 0) AS maxDatesWithProfile
-     FROM (SELECT count(*) AS rowCount FROM (${DONE_DATES_SQL}) GROUP BY profileId)`,
+     FROM (SELECT count(*) AS rowCount FROM (${COUNTED_DATES_SQL}) GROUP BY profileId)`,
   ),
   createSqlSource(
     ["topRatedDateCount"],
-    `SELECT count(*) AS topRatedDateCount FROM (${DONE_DATES_SQL}) WHERE rating = ${MAX_SCORE}`,
+    `SELECT count(*) AS topRatedDateCount FROM (${COUNTED_DATES_SQL}) WHERE rating = ${MAX_SCORE}`,
   ),
   createSqlSource(
     ["placeCount", "maxDatesAtPlace"],
     `SELECT count(*) AS placeCount, coalesce(max(visitCount), 0) AS maxDatesAtPlace
      FROM (SELECT sum(rowCount) AS visitCount
-           FROM (SELECT placeId, count(*) AS rowCount FROM (${DONE_DATES_SQL}) GROUP BY placeId)
+           FROM (SELECT placeId, count(*) AS rowCount FROM (${COUNTED_DATES_SQL}) GROUP BY placeId)
            JOIN places ON places.id = placeId GROUP BY placeKey)`,
   ),
   createSqlSource(["profileCount"], "SELECT count(*) AS profileCount FROM profiles WHERE deletedAt IS NULL"),
   createSqlSource(
     ["greenFlagCount", "redFlagCount"],
     `SELECT total(kind = 'green') AS greenFlagCount, total(kind = 'red') AS redFlagCount
-     FROM flags WHERE deletedAt IS NULL`,
+     FROM (${COUNTED_FLAGS_SQL})`,
   ),
   createSqlSource(["savedYearCount"], "SELECT count(*) AS savedYearCount FROM wrapped_years"),
 ];

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema, timestampSchema, utcOffsetSchema } from "./fields";
+import { getLocalDay, type LocalDay } from "./local-time";
 
 export const earnedBadgeFieldsSchema = z.object({
   code: z.string(),
@@ -10,3 +11,7 @@ export const earnedBadgeFieldsSchema = z.object({
 });
 
 export type EarnedBadge = z.infer<typeof earnedBadgeFieldsSchema>;
+
+export function getEarnedDay({ earnedAt, utcOffsetMinutes }: EarnedBadge): LocalDay {
+  return getLocalDay({ timestamp: earnedAt, utcOffsetMinutes });
+}
