@@ -74,10 +74,10 @@ export async function readWrappedInput(reader: Reader, year: number): Promise<Wr
   };
 }
 
-/** Saves `year` permanently. An existing copy is kept, whatever its version. */
-export async function freezeYear(transaction: Transaction, year: number): Promise<void> {
+/** Saves `year` permanently. Returns false, and keeps the copy, when one of any version exists. */
+export async function freezeYear(transaction: Transaction, year: number): Promise<boolean> {
   const payload = JSON.stringify(computeWrapped(await readWrappedInput(transaction, year)));
-  await insertSavedYear(transaction, { year, payload, savedAt: transaction.now });
+  return insertSavedYear(transaction, { year, payload, savedAt: transaction.now });
 }
 
 async function createStoryResult(

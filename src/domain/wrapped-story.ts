@@ -67,16 +67,19 @@ export function getStoryPlaceName({ placeNamesById }: StoryDetails, placeId: str
 }
 
 /** `dateCountsByMonth` must hold at least one date. */
-export function describeBusiestMonth(dateCountsByMonth: number[]): string {
+export function describeBusiestMonth(
+  dateCountsByMonth: number[],
+  possessive: "your" | "my" = "your",
+): string {
   const maxCount = Math.max(...dateCountsByMonth);
   const months = dateCountsByMonth.flatMap((count, index) =>
     count === maxCount ? [formatMonth(index + 1)] : [],
   );
-  if (months.length > 2) return "You spread them through the year.";
-  if (months.length === 2) return `${months.join(" and ")} were your busiest months.`;
+  if (months.length > 2) return `They were spread across ${possessive} year.`;
+  if (months.length === 2) return `${months.join(" and ")} were ${possessive} busiest months.`;
   if (maxCount === 1) return `It happened in ${months[0]}.`;
   const isOnlyMonth = dateCountsByMonth.filter((count) => count > 0).length === 1;
-  return isOnlyMonth ? `It all happened in ${months[0]}.` : `${months[0]} was your busiest month.`;
+  return isOnlyMonth ? `It all happened in ${months[0]}.` : `${months[0]} was ${possessive} busiest month.`;
 }
 
 export function describeFlags({ greenFlagCount, redFlagCount }: WrappedPayload): string {

@@ -1,1 +1,7 @@
-export type WrappedServices = object;
+import type { Observable } from "./observable";
+import type { ViewCapture } from "./view-capture";
+
+export interface WrappedServices {
+  viewCapture: ViewCapture;
+  isScreenReaderEnabled: Observable<boolean>;
+}

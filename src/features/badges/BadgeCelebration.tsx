@@ -20,8 +20,8 @@ import { BadgeHero } from "./BadgeHero";
 import { BadgeMedal } from "./BadgeMedal";
 import { Confetti } from "./Confetti";
 
-// An editor navigates away after saving, which would close a sheet that had opened above it.
-const EDITOR_PATHNAME = /\/(new|edit)$/;
+// The date editor navigates away after saving, which would close a sheet that had opened above it.
+const EDITOR_PATH_PREFIX = "/dates/";
 
 /** Shows one sheet for the badges that this device has just earned. */
 export function BadgeCelebration(): ReactNode {
@@ -37,7 +37,7 @@ export function BadgeCelebration(): ReactNode {
   }
 
   const [firstBadge, ...otherBadges] = badges ?? [];
-  if (!firstBadge || badges === dismissedBadges || EDITOR_PATHNAME.test(pathname)) return null;
+  if (!firstBadge || badges === dismissedBadges || pathname.startsWith(EDITOR_PATH_PREFIX)) return null;
   return <CelebrationSheet firstBadge={firstBadge} otherBadges={otherBadges} onClose={dismissSheet} />;
 }
 

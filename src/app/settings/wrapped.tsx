@@ -1,0 +1,1 @@
+export { WrappedMenuScreen as default } from "@/features/wrapped/WrappedMenuScreen";

@@ -1,0 +1,1 @@
+export { WrappedYearScreen as default } from "@/features/wrapped/WrappedYearScreen";
