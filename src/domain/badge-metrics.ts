@@ -6,9 +6,9 @@ export interface DayCount {
   dateCount: number;
 }
 
-export type ZodiacElement = "fire" | "earth" | "air" | "water";
+type ZodiacElement = "fire" | "earth" | "air" | "water";
 
-export const ELEMENTS_BY_SIGN: Record<ZodiacSign, ZodiacElement> = {
+const ELEMENTS_BY_SIGN: Record<ZodiacSign, ZodiacElement> = {
   aries: "fire",
   taurus: "earth",
   gemini: "air",

@@ -95,10 +95,10 @@ const useStyles = createThemedStyles((colors) => ({
     rowGap: 14,
     paddingHorizontal: SPACING.sm,
   },
-  cell: { alignItems: "center", gap: 9 },
+  cell: { alignItems: "center", gap: 11 },
   tag: {
     position: "absolute",
-    top: MEDAL_SIZE - 12,
+    top: MEDAL_SIZE - 9,
     minWidth: 24,
     alignItems: "center",
     paddingHorizontal: 6,

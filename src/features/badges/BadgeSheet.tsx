@@ -13,10 +13,9 @@ import { QueryContent } from "@/components/QueryContent";
 import { Sheet } from "@/components/Sheet";
 import { findSourceDate } from "@/db/dex";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
-import { formatDay, formatRelativeDay } from "@/domain/date-format";
+import { formatDay } from "@/domain/date-format";
 import { type DexEntry, formatBadgeProgress } from "@/domain/dex";
 import { type EarnedBadge, getEarnedDay } from "@/domain/earned-badge";
-import { joinDetails } from "@/domain/text-format";
 import { useToday } from "@/services/use-today";
 import { SPACING } from "@/theme/layout";
 
@@ -66,10 +65,7 @@ function EarnedDetails({ earnedBadge }: { earnedBadge: EarnedBadge }): ReactNode
                 />
               }
               title={date.placeName === null ? date.profileName : `${date.profileName} at ${date.placeName}`}
-              subtitle={joinDetails([
-                "The date that earned it",
-                formatRelativeDay(date.localDay, today, "short"),
-              ])}
+              subtitle={`Your date on ${formatDay(date.localDay, today, "short")}`}
               onPress={() => router.push(`/dates/${date.id}`)}
             />
           ) : (

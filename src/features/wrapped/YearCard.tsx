@@ -26,7 +26,7 @@ interface YearCardProps extends YearCardStyle {
   onPress(): void;
 }
 
-const RING_SIZES = [104, 164];
+const RING_SIZES = [88, 112];
 
 export function YearCard({
   year,
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     minHeight: 150,
     flexDirection: "row",
     alignItems: "center",
-    gap: 24,
+    gap: SPACING.xl,
     padding: SPACING.screenEdge,
     paddingRight: SPACING.xl,
     borderRadius: RADII.card,

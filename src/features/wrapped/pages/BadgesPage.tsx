@@ -6,39 +6,23 @@ import { findBadgeDefinitions } from "@/domain/badges";
 import { formatCount, joinDetails } from "@/domain/text-format";
 import { BadgeMedal } from "@/features/badges/BadgeMedal";
 import { LightRays } from "@/features/badges/LightRays";
-import { STORY_THEMES } from "@/theme/wrapped-colors";
+import { SPHERE_GRADIENTS, STORY_THEMES } from "@/theme/wrapped-colors";
 
 import { useStoryLayout } from "../story/story-layout";
 import { Headline, type PageProps, StoryPage } from "../story/StoryPage";
 import { StoryText } from "../story/StoryText";
+import { calculateMedalSlots } from "./medal-layout";
 
 const { accent } = STORY_THEMES.badges;
 const FIGURE_SIZE = 350;
 const MAX_MEDAL_SIZE = 150;
-const NAMED_BADGE_COUNT = 4;
-
-/** Returns `count` offsets on concentric rings, in units of one medal's spacing. Ring n holds up to 6n medals. */
-function calculateRingOffsets(count: number): { x: number; y: number }[] {
-  const createRing = (length: number, radius: number): { x: number; y: number }[] =>
-    Array.from({ length }, (_, index) => {
-      const angle = (2 * Math.PI * index) / length;
-      return { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) };
-    });
-  if (count > 1 && count <= 4) return createRing(count, 0.5 / Math.sin(Math.PI / count));
-
-  const offsets = createRing(1, 0);
-  for (let radius = 1; offsets.length < count; radius++) {
-    offsets.push(...createRing(Math.min(6 * radius, count - offsets.length), radius));
-  }
-  return offsets;
-}
+const NAMED_BADGE_COUNT = 2;
 
 export function BadgesPage({ story }: PageProps): ReactNode {
   const { scale } = useStoryLayout();
   const badges = findBadgeDefinitions(story.badgeCodes).sort((first, second) => second.target - first.target);
   const names = badges.map(({ name }) => name);
-  const offsets = calculateRingOffsets(badges.length);
-  const spacing = (FIGURE_SIZE * scale) / (1 + 2 * Math.max(...offsets.map(({ x, y }) => Math.hypot(x, y))));
+  const slots = calculateMedalSlots(badges.length, FIGURE_SIZE * scale);
   const unnamedCount = story.badgeCodes.length - Math.min(names.length, NAMED_BADGE_COUNT);
 
   return (
@@ -57,19 +41,19 @@ export function BadgesPage({ story }: PageProps): ReactNode {
         aria-label={names.join(", ")}
         style={[styles.figure, { height: (FIGURE_SIZE + 60) * scale }]}
       >
-        <LightRays size={500 * scale} color={accent} />
+        <LightRays size={480 * scale} color={SPHERE_GRADIENTS.violet[1]} />
         {badges.map(({ code }, index) => {
-          const { x, y } = offsets[index] ?? { x: 0, y: 0 };
+          const { x = 0, y = 0, size = 0 } = slots[index] ?? {};
           return (
             <View
               key={code}
               style={{
                 position: "absolute",
-                transform: [{ translateX: x * spacing }, { translateY: y * spacing }],
+                transform: [{ translateX: x }, { translateY: y }],
               }}
             >
               <Reveal effect="zoom" delayMs={300 + index * 60}>
-                <BadgeMedal code={code} size={Math.min(MAX_MEDAL_SIZE * scale, spacing * 0.88)} />
+                <BadgeMedal code={code} size={Math.min(MAX_MEDAL_SIZE * scale, size * 0.86)} />
               </Reveal>
             </View>
           );

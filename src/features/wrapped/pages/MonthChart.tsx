@@ -15,7 +15,7 @@ const COLOR = PHOTO_COLORS.text;
 const LABEL_SIZE = 13;
 const MIN_BAR_HEIGHT = 5;
 /** The space that the chart reserves beside its plot, also when the axis is hidden. */
-const CHART_PADDING = { left: 22, right: 18 };
+const CHART_PADDING = { left: 14, right: 18 };
 
 const CHART_THEME: CartesianChartTheme = {
   background: "transparent",

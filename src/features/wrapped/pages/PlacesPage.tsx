@@ -150,7 +150,13 @@ function Pin({ rank, size, delayMs }: { rank: number; size: number; delayMs: num
       delayMs={delayMs}
       style={[styles.centered, { width: size, height: size, marginBottom: size * 0.2 }]}
     >
-      <View style={[StyleSheet.absoluteFill, styles.pin, { borderRadius: size / 2, backgroundColor }]} />
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.pin,
+          { borderRadius: size / 2, borderBottomRightRadius: size / 12, backgroundColor },
+        ]}
+      />
       {rank === 1 ? (
         <Icon name="heart" size={size * 0.5} style={{ color: background[0] }} />
       ) : (
@@ -172,5 +178,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
     backgroundColor: COLORS.dark.surface,
   },
-  pin: { borderBottomRightRadius: 4, transform: [{ rotate: "45deg" }] },
+  pin: { transform: [{ rotate: "45deg" }] },
 });

@@ -12,7 +12,7 @@ export function SummaryPage({ story }: PageProps): ReactNode {
       ? { title: `That's ${story.year},\nso far.`, message: "The rest is yours to write." }
       : {
           title: `That was\nyour ${story.year}.`,
-          message: "You did it your way. Here's to what comes next.",
+          message: "Here's to what comes next.",
         };
   return (
     <StoryPage headline={<Headline {...texts} />}>
