@@ -23,6 +23,8 @@ export const MAX_PAGE_CIPHERTEXT_BYTES = 2 * MEBIBYTE;
 /** A 200 MiB video, plus 1 MiB for the header and the nonce and tag of each encrypted chunk. */
 export const MAX_MEDIA_BYTES = 201 * MEBIBYTE;
 
+export const MAX_LOOKUP_KEY_COUNT = 1000;
+
 export const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 
 /** A session expires when it has not been used for this long. */

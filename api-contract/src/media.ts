@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { MAX_LOOKUP_KEY_COUNT } from "./limits";
 import { uuidSchema } from "./primitives";
 
 /** The Content-Type of an upload's raw body and of a download. */
@@ -23,3 +24,8 @@ export type MediaUploadResponse = z.infer<typeof mediaUploadResponseSchema>;
 
 /** Parameters of `GET /media/:key` and `HEAD /media/:key`. A key that is not backed up gives `not_found`. */
 export const mediaParamsSchema = z.object({ key: mediaKeySchema });
+
+/** Body of `POST /media/lookup`, which checks many keys as `HEAD /media/:key` checks one. */
+export const mediaLookupRequestSchema = z.object({ keys: z.array(mediaKeySchema).max(MAX_LOOKUP_KEY_COUNT) });
+
+export const mediaLookupResponseSchema = z.object({ storedKeys: z.array(mediaKeySchema) });

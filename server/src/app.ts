@@ -16,6 +16,7 @@ import { authRoutes } from "./routes/auth";
 import { geoRoutes } from "./routes/geo";
 import { healthRoutes } from "./routes/health";
 import { mediaRoutes } from "./routes/media";
+import { mediaLookupRoutes } from "./routes/media-lookup";
 import { syncRoutes } from "./routes/sync";
 import { wellKnownRoutes } from "./routes/well-known";
 import { wrappedRoutes } from "./routes/wrapped";
@@ -80,5 +81,6 @@ export async function buildApp({
   await app.register(syncRoutes);
   await app.register(wrappedRoutes);
   await app.register(mediaRoutes);
+  await app.register(mediaLookupRoutes);
   return app;
 }

@@ -127,6 +127,9 @@ it.each([
     await Promise.all(listStoredFiles().map((filePath) => damageFile(filePath)));
 
     expect(await client.send("HEAD", "/media/video")).toEqual({ status: 404 });
+    expect((await client.send("POST", "/media/lookup", { keys: ["video"] })).body).toEqual({
+      storedKeys: [],
+    });
     expect(await client.uploadMedia("video", bytes)).toMatchObject({ status: 201 });
     expect(await client.send("HEAD", "/media/video")).toEqual({ status: 200 });
   },

@@ -1,5 +1,8 @@
-/** "offline" also covers an unreachable server. The engine retries after each of the last three. */
-export type SyncPhase = "idle" | "syncing" | "offline" | "quota-exceeded" | "failed";
+import { ApiError, hasErrorCode, NetworkError } from "@/services/api-errors";
+
+/** "offline" also covers an unreachable server. Sync retries after every failure. */
+export type SyncFailure = "offline" | "quota-exceeded" | "failed";
+export type SyncPhase = "idle" | "syncing" | SyncFailure;
 
 export interface SyncProgress {
   direction: "pull" | "push";
@@ -14,4 +17,23 @@ export interface SyncStatus {
   progress: SyncProgress | null;
 }
 
+export const IDLE_SYNC_STATUS: SyncStatus = { phase: "idle", progress: null };
+
+export interface UploadStatus {
+  phase: SyncPhase;
+  /** The uploaded part of the current item, between 0 and 1. */
+  itemFraction: number;
+}
+
+export const IDLE_UPLOAD_STATUS: UploadStatus = { phase: "idle", itemFraction: 0 };
+
 export type DownloadResult = "downloaded" | "not-backed-up" | "signed-out" | "offline" | "failed";
+
+// A reverse proxy answers with these while the server behind it is down.
+const UNREACHABLE_STATUSES = [502, 503, 504];
+
+export function classifyFailure(error: unknown): SyncFailure {
+  if (error instanceof NetworkError) return "offline";
+  if (error instanceof ApiError && UNREACHABLE_STATUSES.includes(error.status)) return "offline";
+  return hasErrorCode(error, "quota_exceeded") ? "quota-exceeded" : "failed";
+}

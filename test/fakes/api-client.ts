@@ -25,7 +25,8 @@ export function createFakeApiClient(
   { secureStore, fileStore, isOnline }: Pick<CoreServices, "secureStore" | "fileStore" | "isOnline">,
   network: FakeNetwork,
 ) {
-  async function sendRequest(request: ServerRequest) {
+  async function sendRequest(request: ServerRequest, signal?: AbortSignal) {
+    if (signal?.aborted) throw new Error("signal is aborted");
     if (!isOnline.getValue()) throw new Error("isOnline is false");
     return network.interceptRequest(request, () => network.server.handleRequest(request));
   }
@@ -45,18 +46,21 @@ export function createFakeApiClient(
       return { status, statusText: "", data: body, headers: {}, config };
     },
     fileTransfer: {
-      async uploadFile({ url, headers, fileUri, onProgress }) {
-        const response = await sendRequest({
-          method: "POST",
-          url,
-          headers,
-          body: await fileStore.readFile(fileUri),
-        });
+      async uploadFile({ url, headers, fileUri, signal, onProgress }) {
+        const response = await sendRequest(
+          {
+            method: "POST",
+            url,
+            headers,
+            body: await fileStore.readFile(fileUri),
+          },
+          signal,
+        );
         onProgress?.(1);
         return response;
       },
-      async downloadFile({ url, headers, fileUri, onProgress }) {
-        const { status, body } = await sendRequest({ method: "GET", url, headers });
+      async downloadFile({ url, headers, fileUri, signal, onProgress }) {
+        const { status, body } = await sendRequest({ method: "GET", url, headers }, signal);
         if (body instanceof Uint8Array) await fileStore.writeFile(fileUri, body);
         onProgress?.(1);
         return { status };

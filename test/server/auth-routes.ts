@@ -23,7 +23,7 @@ import {
 } from "./state";
 import { PASSKEY_DOMAIN, verifyAuthentication, verifyRegistration } from "./webauthn";
 
-function findAccount(state: ServerState, recoveryToken: string): Account | undefined {
+export function findAccount(state: ServerState, recoveryToken: string): Account | undefined {
   return [...state.accounts.values()].find((account) => account.recoveryToken === recoveryToken);
 }
 
@@ -94,7 +94,7 @@ function createRegistrationOptions(
   return { status: 200, body };
 }
 
-function startSession(state: ServerState, passkey: Passkey, isSecretVerified: boolean): ServerResponse {
+export function startSession(state: ServerState, passkey: Passkey, isSecretVerified: boolean) {
   const token = base64urlnopad.encode(randomBytes(32));
   state.sessions.set(token, { token, passkey, isSecretVerified, lastUsedAt: state.getTime() });
   const body: SessionResponse = {
@@ -105,7 +105,7 @@ function startSession(state: ServerState, passkey: Passkey, isSecretVerified: bo
   return { status: 200, body };
 }
 
-function createAccount(state: ServerState, id: string, recoveryToken: string): Account {
+export function createAccount(state: ServerState, id: string, recoveryToken: string): Account {
   assertTokenUnused(state, recoveryToken);
   const account: Account = {
     id,

@@ -1,6 +1,7 @@
 import {
   MAX_MEDIA_BYTES,
   MEDIA_CONTENT_TYPE,
+  mediaLookupRequestSchema,
   mediaParamsSchema,
   mediaUploadQuerySchema,
 } from "@fondly/api-contract";
@@ -52,6 +53,12 @@ export const mediaRoutes: Routes = {
     }
     account.mediaFiles.set(key, { mediaId, bytes });
     return { status: 201, body: { key, byteCount: bytes.length } };
+  },
+
+  "POST /media/lookup": (context) => {
+    const { account } = getVerifiedSession(context).passkey;
+    const keys = new Set(mediaLookupRequestSchema.parse(context.body).keys);
+    return { status: 200, body: { storedKeys: [...keys].filter((key) => account.mediaFiles.has(key)) } };
   },
 
   "GET /media/:parameter": (context) => ({ status: 200, body: getMediaBytes(context).slice() }),

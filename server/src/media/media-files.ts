@@ -36,6 +36,18 @@ export async function findMediaFile(
   return rows[0];
 }
 
+export async function findMediaFiles(
+  database: Queryable,
+  accountId: string,
+  keys: string[],
+): Promise<MediaFile[]> {
+  const { rows } = await database.query<MediaFile>(`${SELECT_MEDIA_FILES} AND key = ANY($2)`, [
+    accountId,
+    keys,
+  ]);
+  return rows;
+}
+
 export async function listMediaFiles(database: Queryable, accountId: string): Promise<MediaFile[]> {
   const { rows } = await database.query<MediaFile>(SELECT_MEDIA_FILES, [accountId]);
   return rows;

@@ -57,6 +57,12 @@ describeContract(({ sendRequest, clock, runPurge }) => {
     expect(await otherClient.send(method, "/media/photo")).toMatchObject({ status: 404 });
   });
 
+  it("does not list another account's media key in a lookup", async () => {
+    const response = await otherClient.send("POST", "/media/lookup", { keys: ["photo"] });
+
+    expect(response.body).toEqual({ storedKeys: [] });
+  });
+
   it("does not treat another account's media key as a duplicate", async () => {
     expect(await otherClient.uploadMedia("photo", createBytes(), id)).toMatchObject({ status: 201 });
   });

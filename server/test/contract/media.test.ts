@@ -1,4 +1,4 @@
-import { MAX_MEDIA_KEY_LENGTH } from "@fondly/api-contract";
+import { MAX_LOOKUP_KEY_COUNT, MAX_MEDIA_KEY_LENGTH } from "@fondly/api-contract";
 import { beforeEach, expect, it } from "vitest";
 
 import { createRegisteredClient, type ApiClient } from "../support/api-client";
@@ -23,6 +23,21 @@ describeContract(({ sendRequest }) => {
       expect(await client.send("GET", `/media/${key}`)).toEqual({ status: 200, body: bytes });
     },
   );
+
+  it("lists the stored keys among those of a lookup", async () => {
+    await client.uploadMedia("photo", createBytes());
+    await client.uploadMedia("thumbnail", createBytes());
+
+    const response = await client.send("POST", "/media/lookup", { keys: ["video", "photo", "photo"] });
+
+    expect(response).toEqual({ status: 200, body: { storedKeys: ["photo"] } });
+  });
+
+  it("refuses a lookup of more than MAX_LOOKUP_KEY_COUNT keys", async () => {
+    const keys = Array.from({ length: MAX_LOOKUP_KEY_COUNT + 1 }, (_, index) => `photo-${index}`);
+
+    expect(await client.send("POST", "/media/lookup", { keys })).toEqual(matchError("invalid_request"));
+  });
 
   it("keeps the first file of a key that is uploaded twice", async () => {
     const bytes = createBytes(5000);

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useLayoutEffect, useState } from "react";
 
 import { useDatabase } from "@/db/hooks/database-context";
 import { useServices } from "@/services/services-context";
@@ -9,6 +9,9 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   const services = useServices();
   const database = useDatabase();
   const [engine] = useState(() => createSyncEngine(services, database));
+
+  // A layout effect starts the engine before any effect of `children` can ask for a sync.
+  useLayoutEffect(() => engine.startEngine(), [engine]);
 
   return <SyncEngineContext value={engine}>{children}</SyncEngineContext>;
 }

@@ -1,0 +1,64 @@
+// The fields that the server can read are the additional data, so it cannot alter them or exchange two ciphertexts.
+import type { EncryptedWrappedYear, SyncRecord } from "@fondly/api-contract";
+import { base64 } from "@scure/base";
+
+import type { SavedYear } from "@/db/wrapped-years";
+import type { PlainRecord, ReceivedRecord, RecordHeader } from "@/domain/sync-record";
+import type { AesKey } from "@/services/cipher";
+
+const textEncoder = new TextEncoder();
+const textDecoder = new TextDecoder();
+
+async function encryptText(key: AesKey, text: string, additionalData: string): Promise<string> {
+  return base64.encode(await key.encryptBytes(textEncoder.encode(text), textEncoder.encode(additionalData)));
+}
+
+/** Returns null when authentication fails. */
+async function decryptText(key: AesKey, ciphertext: string, additionalData: string): Promise<string | null> {
+  try {
+    return textDecoder.decode(
+      await key.decryptBytes(base64.decode(ciphertext), textEncoder.encode(additionalData)),
+    );
+  } catch {
+    return null;
+  }
+}
+
+function formatRecordHeader({ id, type, updatedAt, deletedAt }: RecordHeader): string {
+  return `fondly/v1/record/${id}/${type}/${updatedAt}/${deletedAt}`;
+}
+
+function formatYearHeader({ year, savedAt }: Omit<SavedYear, "payload">): string {
+  return `fondly/v1/wrapped-year/${year}/${savedAt}`;
+}
+
+export async function encryptRecord(key: AesKey, { payload, ...header }: PlainRecord): Promise<SyncRecord> {
+  const ciphertext = payload === null ? null : await encryptText(key, payload, formatRecordHeader(header));
+  return { ...header, ciphertext };
+}
+
+/** A record that fails authentication is returned with its ciphertext. */
+export async function decryptRecord(
+  key: AesKey,
+  { ciphertext, ...header }: SyncRecord,
+): Promise<ReceivedRecord> {
+  if (ciphertext === null) return { ...header, payload: null };
+  const payload = await decryptText(key, ciphertext, formatRecordHeader(header));
+  return payload === null ? { ...header, ciphertext } : { ...header, payload };
+}
+
+export async function encryptYear(
+  key: AesKey,
+  { payload, ...header }: SavedYear,
+): Promise<EncryptedWrappedYear> {
+  return { ...header, ciphertext: await encryptText(key, payload, formatYearHeader(header)) };
+}
+
+/** Returns null when authentication fails. */
+export async function decryptYear(
+  key: AesKey,
+  { ciphertext, ...header }: EncryptedWrappedYear,
+): Promise<SavedYear | null> {
+  const payload = await decryptText(key, ciphertext, formatYearHeader(header));
+  return payload === null ? null : { ...header, payload };
+}

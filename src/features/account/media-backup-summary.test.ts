@@ -1,0 +1,27 @@
+import { summarizeMediaBackup } from "./media-backup-summary";
+
+it.each([
+  [{ isEnabled: false }, { subtitle: "New photos and videos aren't backed up" }],
+  [{ totalCount: 0 }, { subtitle: "No photos or videos yet" }],
+  [{ backedUpCount: 4, queuedCount: 0, syncPhase: "offline" }, { subtitle: "4 of 4 backed up" }],
+  [{ queuedCount: 0 }, { subtitle: "1 of 4 backed up · 3 on another device" }],
+  [{ phase: "syncing" }, { subtitle: "1 of 4 backed up", fraction: 0.375 }],
+  [{ syncPhase: "offline", failedCount: 1 }, { subtitle: "1 of 4 backed up · Paused offline" }],
+  [{ failedCount: 3 }, { subtitle: "1 of 4 backed up", failure: "3 items didn't upload" }],
+  [
+    { phase: "quota-exceeded" },
+    { subtitle: "1 of 4 backed up", failure: "Backup storage is full. 3 items didn't fit." },
+  ],
+])(
+  "summarizes %j as %j",
+  ({ isEnabled = true, syncPhase = "idle", phase = "idle", ...counts }, expectedSummary) => {
+    const summary = summarizeMediaBackup({
+      isEnabled,
+      syncPhase,
+      uploadStatus: { phase, itemFraction: 0.5 },
+      counts: { totalCount: 4, backedUpCount: 1, queuedCount: 3, failedCount: 0, ...counts },
+    });
+
+    expect(summary).toEqual(expectedSummary);
+  },
+);

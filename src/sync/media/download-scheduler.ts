@@ -1,0 +1,73 @@
+import { ApiError } from "@/services/api-errors";
+import { createObservable, type Observable } from "@/services/observable";
+
+import { createRetryTimer, serializeTask } from "../scheduling";
+import type { SyncSession } from "../sync-session";
+import { classifyFailure, type DownloadResult } from "../sync-status";
+import { downloadMissingMedia, downloadOriginal, downloadThumbnails } from "./download-media";
+
+/** Neither method rejects. */
+export interface MediaDownloads {
+  /** Concurrent calls for one item share its download. */
+  downloadOriginal(mediaId: string, onProgress?: (fraction: number) => void): Promise<DownloadResult>;
+  /** Downloads every file that the device lacks. "not-backed-up" means that all the others were downloaded. */
+  downloadMissingMedia(
+    onProgress?: (completedCount: number, totalCount: number) => void,
+    signal?: AbortSignal,
+  ): Promise<DownloadResult>;
+}
+
+export interface DownloadScheduler extends MediaDownloads {
+  runThumbnailDownloads(): Promise<void>;
+}
+
+interface ActiveDownload {
+  result: Promise<DownloadResult>;
+  fraction: Observable<number>;
+}
+
+export function createDownloadScheduler(session: SyncSession): DownloadScheduler {
+  const retryTimer = createRetryTimer(() => runThumbnailDownloads(), session.signal);
+  const activeDownloads = new Map<string, ActiveDownload>();
+
+  const runThumbnailDownloads = serializeTask(async (): Promise<void> => {
+    if (retryTimer.isPending() || !session.services.isOnline.getValue()) return;
+    await downloadThumbnails(session).then(retryTimer.resetBackoff, retryTimer.scheduleRetry);
+  });
+
+  function classifyDownloadFailure(error: unknown): DownloadResult {
+    const httpStatus = error instanceof ApiError ? error.status : null;
+    if (session.signal.aborted || httpStatus === 401) return "signed-out";
+    if (httpStatus === 404) return "not-backed-up";
+    return classifyFailure(error) === "offline" ? "offline" : "failed";
+  }
+
+  function startDownload(mediaId: string): ActiveDownload {
+    const fraction = createObservable(0);
+    const result = downloadOriginal(session, mediaId, fraction.setValue)
+      .catch(classifyDownloadFailure)
+      .finally(() => activeDownloads.delete(mediaId));
+    activeDownloads.set(mediaId, { result, fraction });
+    return { result, fraction };
+  }
+
+  return {
+    runThumbnailDownloads,
+    downloadOriginal(mediaId, onProgress) {
+      const { result, fraction } = activeDownloads.get(mediaId) ?? startDownload(mediaId);
+      const unsubscribe = fraction.subscribe((value) => onProgress?.(value));
+      return result.finally(unsubscribe);
+    },
+    downloadMissingMedia(onProgress, signal) {
+      // React Native has no AbortSignal.any.
+      const controller = new AbortController();
+      const abortDownload = (): void => controller.abort();
+      if (signal?.aborted) abortDownload();
+      signal?.addEventListener("abort", abortDownload);
+      session.signal.addEventListener("abort", abortDownload);
+      return downloadMissingMedia(session, controller.signal, onProgress)
+        .catch(classifyDownloadFailure)
+        .finally(() => session.signal.removeEventListener("abort", abortDownload));
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { readMediaBackupCounts, requeueFailedUploads } from "@/db/media-backup";
+import { readSetting } from "@/db/settings";
+import { MEDIA_BACKUP_SETTING } from "@/domain/media-backup";
+
+import { createRetryTimer, serializeTask } from "../scheduling";
+import type { SyncSession } from "../sync-session";
+import { classifyFailure, IDLE_UPLOAD_STATUS, type UploadStatus } from "../sync-status";
+import { uploadQueuedMedia } from "./upload-media";
+
+export interface UploadScheduler {
+  /** Uploads the queued items. Failed items wait for their retry. Never rejects. */
+  runUploads(): Promise<void>;
+  /** Also uploads the failed items. Never rejects. */
+  retryUploads(): Promise<void>;
+}
+
+export function startUploadScheduler(
+  session: SyncSession,
+  onStatus: (status: UploadStatus) => void,
+): UploadScheduler {
+  const { database, services, signal } = session;
+  const retryTimer = createRetryTimer(retryUploads, signal);
+  let controller = new AbortController();
+  let shouldRequeueFailures = true;
+  // Set by a failure that every upload would share, such as a full quota.
+  let isSuspended = false;
+
+  async function canUpload(): Promise<boolean> {
+    return (
+      (await readSetting(database, MEDIA_BACKUP_SETTING)) && services.isOnline.getValue() && !signal.aborted
+    );
+  }
+
+  const runUploads = serializeTask(async () => {
+    if (isSuspended && !shouldRequeueFailures) return;
+    isSuspended = false;
+    controller = new AbortController();
+    try {
+      if (shouldRequeueFailures) {
+        shouldRequeueFailures = false;
+        await database.runTransaction(requeueFailedUploads);
+      }
+      if (await canUpload()) {
+        await uploadQueuedMedia(session, {
+          signal: controller.signal,
+          onProgress: (itemFraction) => onStatus({ phase: "syncing", itemFraction }),
+        });
+      }
+      const { failedCount } = await readMediaBackupCounts(database);
+      if (failedCount > 0) retryTimer.scheduleRetry();
+      else retryTimer.resetBackoff();
+      onStatus(IDLE_UPLOAD_STATUS);
+    } catch (error) {
+      isSuspended = true;
+      retryTimer.scheduleRetry(error);
+      onStatus({ phase: classifyFailure(error), itemFraction: 0 });
+    }
+  });
+
+  function retryUploads(): Promise<void> {
+    shouldRequeueFailures = true;
+    return runUploads();
+  }
+
+  const abortUpload = (): void => controller.abort();
+  const unsubscribeFromChanges = database.subscribeToChanges((changedTables) => {
+    if (changedTables.has("settings"))
+      canUpload().then((isAllowed) => isAllowed || abortUpload(), abortUpload);
+  });
+  const unsubscribeFromNetwork = services.isOnline.subscribe((isOnline) => {
+    if (isOnline) shouldRequeueFailures = true;
+    else abortUpload();
+  });
+  signal.addEventListener("abort", () => {
+    unsubscribeFromChanges();
+    unsubscribeFromNetwork();
+    abortUpload();
+  });
+
+  return { runUploads, retryUploads };
+}

@@ -1,0 +1,97 @@
+import type { Transaction } from "@/db/database";
+import { prepareMediaKeyChanges } from "@/db/media-backup";
+import { storeSupersededDeletion, storeTombstones } from "@/db/received-deletions";
+import {
+  type LocalVersion,
+  readLocalVersions,
+  type RecordVersion,
+  writeRecordVersions,
+} from "@/db/record-versions";
+import { isSyncedTable, type SyncedTable } from "@/db/synced-tables";
+import { storeUnreadableRecords } from "@/db/unreadable-records";
+import { groupItems } from "@/domain/batches";
+import type { ReceivedRecord } from "@/domain/sync-record";
+
+import { parseRecord } from "./parse-record";
+
+type WriteHook<Table extends SyncedTable> = (
+  transaction: Transaction,
+  versions: RecordVersion<Table>[],
+) => Promise<void>;
+
+const BEFORE_WRITE_HOOKS: { [Table in SyncedTable]?: WriteHook<Table> } = { media: prepareMediaKeyChanges };
+
+/** The server's copy wins a tie. A clean local version with the same `updatedAt` already is that copy. */
+function replacesLocalVersion(record: ReceivedRecord, localVersion: LocalVersion | undefined): boolean {
+  if (!localVersion) return true;
+  return localVersion.isDirty
+    ? record.updatedAt >= localVersion.updatedAt
+    : record.updatedAt > localVersion.updatedAt;
+}
+
+function isTombstone(record: ReceivedRecord): boolean {
+  return "payload" in record && record.payload === null;
+}
+
+async function storeSupersededDeletions(
+  transaction: Transaction,
+  profiles: ReceivedRecord[],
+  localVersions: Map<string, LocalVersion>,
+): Promise<void> {
+  for (const profile of profiles) {
+    const localVersion = localVersions.get(profile.id);
+    if (!localVersion || localVersion.deletedAt === profile.deletedAt) continue;
+    const { deletedAt } = replacesLocalVersion(profile, localVersion) ? localVersion : profile;
+    if (deletedAt !== null) await storeSupersededDeletion(transaction, profile.id, deletedAt);
+  }
+}
+
+/** Writes the valid records to `table`, and returns the others. */
+async function writeValidRecords<Table extends SyncedTable>(
+  transaction: Transaction,
+  table: Table,
+  records: ReceivedRecord[],
+): Promise<ReceivedRecord[]> {
+  const versions: RecordVersion<Table>[] = [];
+  const unreadableRecords: ReceivedRecord[] = [];
+  for (const record of records) {
+    const version = parseRecord(table, record);
+    if (version) versions.push(version);
+    else unreadableRecords.push(record);
+  }
+  await BEFORE_WRITE_HOOKS[table]?.(transaction, versions);
+  await writeRecordVersions(transaction, table, versions, { isDirty: false });
+  return unreadableRecords;
+}
+
+async function applyRecordsOfType(
+  transaction: Transaction,
+  type: string,
+  records: ReceivedRecord[],
+): Promise<number> {
+  const table = isSyncedTable(type) ? type : null;
+  const ids = records.map(({ id }) => id);
+  const localVersions = await readLocalVersions(transaction, table ?? "unreadable_records", ids);
+  if (table === "profiles") await storeSupersededDeletions(transaction, records, localVersions);
+
+  const newRecords = records.filter((record) => replacesLocalVersion(record, localVersions.get(record.id)));
+  const contentRecords = newRecords.filter((record) => !isTombstone(record));
+  await storeTombstones(transaction, type, newRecords.filter(isTombstone));
+  const unreadableRecords = table
+    ? await writeValidRecords(transaction, table, contentRecords)
+    : contentRecords;
+  return (
+    newRecords.length -
+    unreadableRecords.length +
+    (await storeUnreadableRecords(transaction, unreadableRecords))
+  );
+}
+
+/** Merges the server's `records` into the journal, and returns how many of them were new to this device. */
+export async function applyRecords(transaction: Transaction, records: ReceivedRecord[]): Promise<number> {
+  let appliedCount = 0;
+  for (const [type, recordsOfType] of groupItems(records, (record) => record.type)) {
+    appliedCount += await applyRecordsOfType(transaction, type, recordsOfType);
+  }
+  return appliedCount;
+}
