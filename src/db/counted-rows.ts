@@ -1,6 +1,8 @@
-// Sync can deliver an undeleted row of a deleted profile. The unary plus keeps SQLite from driving the query
-// through this list, which would make it ignore the index that suits the outer query.
-const HAS_PROFILE_SQL = "+profileId IN (SELECT id FROM profiles WHERE deletedAt IS NULL)";
+// Sync can deliver an undeleted row of a deleted or purged profile. Such profiles are few, so excluding them is
+// about twice as fast as looking each row's profile up.
+const HAS_PROFILE_SQL = `profileId NOT IN (
+  SELECT id FROM profiles WHERE deletedAt IS NOT NULL UNION ALL SELECT id FROM tombstones WHERE type = 'profiles'
+)`;
 
 /** The dates that badges and Wrapped count. Use it as a subquery. */
 export const COUNTED_DATES_SQL = `SELECT * FROM date_entries WHERE status = 'done' AND deletedAt IS NULL AND ${HAS_PROFILE_SQL}`;

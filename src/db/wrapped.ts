@@ -28,8 +28,8 @@ export type StoryResult = { status: "ready"; story: WrappedStory } | { status: S
 export function listPastYears(reader: Reader, currentYear: number): Promise<PastYear[]> {
   return reader.selectRows(
     `SELECT year, savedAt
-     FROM (SELECT CAST(substr(localDay, 1, 4) AS INTEGER) AS year FROM (${COUNTED_DATES_SQL})
-           UNION SELECT CAST(substr(localDay, 1, 4) AS INTEGER) FROM (${COUNTED_FLAGS_SQL})
+     FROM (SELECT DISTINCT CAST(substr(localDay, 1, 4) AS INTEGER) AS year FROM (${COUNTED_DATES_SQL})
+           UNION SELECT DISTINCT CAST(substr(localDay, 1, 4) AS INTEGER) FROM (${COUNTED_FLAGS_SQL})
            UNION SELECT year FROM wrapped_years)
      LEFT JOIN wrapped_years USING (year)
      WHERE year < ? ORDER BY year DESC`,
