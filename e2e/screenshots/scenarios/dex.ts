@@ -23,6 +23,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapButton("See the Dex");
 
   await app.runPreviewAction("Load demo journal");
+  await app.findByRole("button", /^Next:/).scrollIntoViewIfNeeded();
   await captureScreen("grid");
   await app.tapButton(/^Leo,/);
   await captureScreen("earned-badge");

@@ -13,6 +13,7 @@ import { listUncelebratedBadges, markBadgesCelebrated } from "@/db/badges";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import type { BadgeDefinition } from "@/domain/badges";
+import { useIsJournalCovered } from "@/features/app-lock/use-is-journal-covered";
 import { useServices } from "@/services/services-context";
 import { SPACING } from "@/theme/layout";
 
@@ -25,7 +26,8 @@ const EDITOR_PATH_PREFIX = "/dates/";
 
 /** Shows one sheet for the badges that this device has just earned. */
 export function BadgeCelebration(): ReactNode {
-  const pathname = usePathname();
+  const isEditorOpen = usePathname().startsWith(EDITOR_PATH_PREFIX);
+  const isCovered = useIsJournalCovered();
   const { data: badges } = useDatabaseQuery(["uncelebrated-badges"], listUncelebratedBadges);
   const markCelebrated = useDatabaseMutation(markBadgesCelebrated);
   // The sheet must close even when the write fails.
@@ -37,7 +39,7 @@ export function BadgeCelebration(): ReactNode {
   }
 
   const [firstBadge, ...otherBadges] = badges ?? [];
-  if (!firstBadge || badges === dismissedBadges || pathname.startsWith(EDITOR_PATH_PREFIX)) return null;
+  if (!firstBadge || badges === dismissedBadges || isEditorOpen || isCovered) return null;
   return <CelebrationSheet firstBadge={firstBadge} otherBadges={otherBadges} onClose={dismissSheet} />;
 }
 

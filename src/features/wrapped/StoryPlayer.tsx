@@ -7,13 +7,13 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeIn, useReducedMotion } from "react-native-reanimated";
 
 import { Button } from "@/components/Button";
-import { useIsCallScreenShown } from "@/components/call-screen-context";
 import { IconButton } from "@/components/IconButton";
 import { navigateBack } from "@/components/navigate-back";
 import { useScreenPadding } from "@/components/use-screen-padding";
 import { useSound } from "@/components/use-sound";
 import { useSettingMutation, useSettingQuery } from "@/db/hooks/use-setting";
 import { IS_WRAPPED_MUTED_SETTING, listStoryPages, type WrappedStory } from "@/domain/wrapped-story";
+import { useIsJournalCovered } from "@/features/app-lock/use-is-journal-covered";
 import { useServices } from "@/services/services-context";
 import { useObservable } from "@/services/use-observable";
 import { SPACING } from "@/theme/layout";
@@ -27,17 +27,16 @@ import { StoryHeader } from "./story/StoryHeader";
 import { StoryProgress } from "./story/StoryProgress";
 import { StoryViewport } from "./story/StoryViewport";
 
-/** False while the app is not active, or another screen or a Rescue Call covers the story. */
-function useIsVisible(): boolean {
+function useIsStoryVisible(): boolean {
   const appStatus = useObservable(useServices().appStatus);
   const isFocused = useIsFocused();
-  const isCallScreenShown = useIsCallScreenShown();
-  return appStatus === "active" && isFocused && !isCallScreenShown;
+  const isCovered = useIsJournalCovered();
+  return appStatus === "active" && isFocused && !isCovered;
 }
 
 export function StoryPlayer({ story }: { story: WrappedStory }): ReactNode {
   const padding = useScreenPadding();
-  const isVisible = useIsVisible();
+  const isVisible = useIsStoryVisible();
   const isScreenReaderEnabled = useObservable(useServices().isScreenReaderEnabled);
   const canAutoAdvance = !useReducedMotion() && !isScreenReaderEnabled;
   const isMuted = useSettingQuery(IS_WRAPPED_MUTED_SETTING).data;

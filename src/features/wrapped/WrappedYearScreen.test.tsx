@@ -1,3 +1,4 @@
+import { signInTestDevices } from "@test/factories/account";
 import { logDates } from "@test/factories/done-dates";
 import { addProfile } from "@test/factories/journal";
 import {
@@ -9,10 +10,13 @@ import {
   runExternalEvent,
 } from "@test/render-app";
 import { screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { markBadgesCelebrated } from "@/db/badges";
+import { writeSetting } from "@/db/settings";
 import { listSavedYears, storeServerYear } from "@/db/wrapped-years";
+import { APP_LOCK_SETTING } from "@/domain/app-lock";
 
 // Jest resolves every asset to the same id.
 jest.mock("@assets/audio/wrapped_loop.m4a", () => "background loop");
@@ -58,6 +62,22 @@ describe("opening", () => {
     expect(await listSavedYears(device.database)).toEqual([]);
   });
 
+  it("shows an account's year unsaved while offline, and saves it when opened online", async () => {
+    await signInTestDevices(device);
+    device.services.isOnline.setValue(false);
+    await renderApp(device, "/settings/wrapped");
+    await pressButton(/^2026, Ready to unwrap/);
+    expect(screen.getByText("Not saved yet")).toBeOnTheScreen();
+    await pressButton("Close Wrapped");
+
+    await runExternalEvent(() => device.services.isOnline.setValue(true));
+    await pressButton(/^2026, Ready to unwrap/);
+
+    expect(await screen.findByText("2026 Wrapped")).toBeOnTheScreen();
+    expect(screen.queryByText("Not saved yet")).toBeNull();
+    expect(await listSavedYears(device.database)).toHaveLength(1);
+  });
+
   it("explains a year that a newer version saved", async () => {
     await device.database.runTransaction((transaction) =>
       storeServerYear(transaction, { year: 2026, payload: '{"version":2}', savedAt: 1 }),
@@ -80,7 +100,12 @@ describe("paging", () => {
     await renderApp(device, "/wrapped/2026");
     await pressButton("Next page");
 
-    await runExternalEvent(() => fireGestureHandler(getByGestureTestId(gestureId), [event]));
+    await runExternalEvent(() =>
+      fireGestureHandler(getByGestureTestId(gestureId), [
+        { ...event, state: State.ACTIVE },
+        { ...event, state: State.END },
+      ]),
+    );
 
     expectPage(expectedPage);
   });
@@ -140,6 +165,18 @@ describe("music", () => {
     await triggerEvent();
 
     expect(device.services.audio.currentSound).toBeNull();
+  });
+
+  it("is silent behind the app lock", async () => {
+    await device.database.runTransaction((transaction) =>
+      writeSetting(transaction, APP_LOCK_SETTING, { isEnabled: true, timeoutMs: 0 }),
+    );
+    jest.spyOn(device.services.authenticator, "authenticateOwner").mockResolvedValue("cancelled");
+
+    await renderApp(device, "/wrapped/2026");
+
+    expect(await screen.findByText("2026 Wrapped", { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(device.services.audio.playedSounds).toEqual([]);
   });
 
   it("stays muted after a restart", async () => {
