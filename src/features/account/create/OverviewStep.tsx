@@ -51,7 +51,7 @@ export function OverviewStep({ onContinue }: { onContinue(secret: RootSecret): v
       <StepIntroduction
         icon="key"
         title="No email, no password"
-        message="A free account backs up your journal and keeps your devices in step. Only you can read it."
+        message="A free account backs up your journal and syncs it to your other devices. Nobody can read it but you."
       />
       <ListCard>
         <ListRow
@@ -62,7 +62,7 @@ export function OverviewStep({ onContinue }: { onContinue(secret: RootSecret): v
         <ListRow
           icon="finger-print-outline"
           title="Then, create a passkey"
-          subtitle="Sign in with your face, fingerprint or passcode"
+          subtitle="Your face, fingerprint or passcode"
         />
       </ListCard>
     </CreateAccountContainer>
