@@ -1,0 +1,73 @@
+import { createAccount } from "../../support/account-steps";
+import { delayRequests, routeToInMemoryServer } from "../../support/in-memory-api";
+import type { Scenario } from "../scenario";
+
+export const runScenario: Scenario = async (app, captureScreen) => {
+  const { page } = app;
+  const server = await routeToInMemoryServer(page);
+  async function captureState(text: string, screenName: string) {
+    await page.getByText(text, { exact: true }).waitFor();
+    await captureScreen(screenName);
+  }
+  async function createAccountAndSignOut() {
+    await app.openPath("/account");
+    const recoveryCode = await createAccount(app);
+    await app.openPath("/account/sign-out");
+    await app.tapButton("Sign out");
+    await app.findByRole("button", "Sign in").waitFor();
+    return recoveryCode;
+  }
+
+  await app.tapButton("Sign in");
+  await captureScreen("passkey");
+  await app.tapButton("Sign in with a passkey");
+  await captureState("No Fondly passkey on this device", "no-passkey");
+  await app.selectPreviewOption("Passkey prompt", "cancelled");
+  await app.tapButton("Sign in with a passkey");
+  await captureState("No passkey was used", "cancelled");
+  await app.selectPreviewOption("Passkey prompt", "approved");
+
+  await app.runPreviewAction("Load demo journal");
+  await app.selectPreviewOption("Passkey PRF", "none");
+  const firstRecoveryCode = await createAccountAndSignOut();
+  const secondRecoveryCode = await createAccountAndSignOut();
+  // A restored phone has the journal without its keychain.
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage))
+      if (key.startsWith("keychain:")) localStorage.removeItem(key);
+  });
+  await app.openPath("/account");
+  await app.tapButton("Sign in");
+  await app.tapButton("Sign in with a passkey");
+  await captureState("One more step", "recovery-code");
+  await app.fillField("Recovery code", firstRecoveryCode);
+  await app.tapButton("Unlock my journal");
+  await page.getByText("isn't this account's").waitFor();
+  await captureScreen("wrong-code");
+  await app.tapButton("Back");
+
+  server.state.passkeys.clear();
+  await app.tapButton("Sign in with a passkey");
+  await captureState("That passkey no longer works", "revoked-passkey");
+  await app.tapButton(/Use your recovery code/);
+  await captureScreen("lost-passkey");
+  await app.fillField("Recovery code", firstRecoveryCode);
+  await app.tapButton("Create a new passkey");
+  await captureState("This is a different account", "other-account");
+  await app.tapButton("Remove it from this device");
+  await captureScreen("removal-confirmation");
+  await page.getByRole("dialog").getByRole("button", { name: "Cancel" }).click();
+
+  await app.tapButton("Add it to this account");
+  await captureState("Your Vault comes too", "vault");
+  await app.tapButton("Unlock and continue");
+  await captureState("Your recovery code is needed", "missing-secret");
+  await app.fillField("Recovery code", secondRecoveryCode);
+  await app.tapButton("Continue");
+  await captureState("Ready to sign in", "secret-restored");
+
+  const resumePull = await delayRequests(page, "/api/sync/pull*");
+  await app.tapButton("Finish signing in");
+  await captureState("Syncing your journal", "first-pull");
+  resumePull();
+};
