@@ -1,6 +1,15 @@
+import type { AccountServices } from "@/services/account-services";
+import { createGeo } from "@/services/geo";
 import type { GeoServices } from "@/services/geo-services";
 import type { CoreServices } from "@/services/services";
 
-export function createGeoStandIns(_core: CoreServices): GeoServices {
-  return {};
+import { createSampleTownLocator } from "./locator";
+import { createSampleTownMaps } from "./maps";
+
+export function createGeoStandIns({ apiClient, isOnline }: CoreServices & AccountServices): GeoServices {
+  return {
+    geo: createGeo(apiClient),
+    locator: createSampleTownLocator(isOnline),
+    maps: createSampleTownMaps(),
+  };
 }

@@ -48,13 +48,14 @@ export async function createPreviewServices(): Promise<Services> {
     playHaptic: () => undefined,
     DateTimePicker: BrowserDateTimePicker,
   };
+  const account = createAccountStandIns(core);
   return {
     ...core,
-    ...createAccountStandIns(core),
+    ...account,
     ...createAiStandIns(core),
     ...createArchiveStandIns(core),
     ...createCallStandIns(core),
-    ...createGeoStandIns(core),
+    ...createGeoStandIns({ ...core, ...account }),
     ...createMediaStandIns(core),
     ...createPasskeyStandIns(core),
     ...createSecurityStandIns(core),

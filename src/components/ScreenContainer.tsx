@@ -2,11 +2,12 @@ import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { MAX_COLUMN_WIDTH, SPACING } from "@/theme/layout";
 import { useTheme } from "@/theme/theme-context";
 
+import { FormScrollView } from "./FormScrollView";
 import { ScreenBackground } from "./ScreenBackground";
 import { useScreenPadding } from "./use-screen-padding";
 
@@ -49,7 +50,7 @@ export function ScreenContainer({
         <View style={[paddedColumnStyle, styles.header, { paddingTop: padding.top }]}>{header}</View>
       )}
       {isScrollable ? (
-        <KeyboardAwareScrollView
+        <FormScrollView
           bottomOffset={(footer ? footerHeight : 0) + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
@@ -63,7 +64,7 @@ export function ScreenContainer({
           ]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </FormScrollView>
       ) : (
         <View style={[columnStyle, styles.fill]}>{children}</View>
       )}

@@ -1,6 +1,11 @@
+import type { AccountServices } from "@/services/account-services";
+import { createGeo } from "@/services/geo";
 import type { GeoServices } from "@/services/geo-services";
 import type { CoreServices } from "@/services/services";
 
-export function createGeoAdapters(_core: CoreServices): GeoServices {
-  return {};
+import { locator } from "./locator";
+import { createMaps } from "./maps";
+
+export function createGeoAdapters({ apiClient, device }: CoreServices & AccountServices): GeoServices {
+  return { geo: createGeo(apiClient), locator, maps: createMaps(device) };
 }

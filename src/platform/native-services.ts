@@ -37,13 +37,14 @@ export function createNativeServices(): Services {
     playHaptic,
     DateTimePicker,
   };
+  const account = createAccountAdapters(core);
   return {
     ...core,
-    ...createAccountAdapters(core),
+    ...account,
     ...createAiAdapters(core),
     ...createArchiveAdapters(core),
     ...createCallAdapters(core),
-    ...createGeoAdapters(core),
+    ...createGeoAdapters({ ...core, ...account }),
     ...createMediaAdapters(core),
     ...createPasskeyAdapters(core),
     ...createSecurityAdapters(core),

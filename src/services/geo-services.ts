@@ -1,1 +1,9 @@
-export type GeoServices = object;
+import type { Geo } from "./geo";
+import type { Locator } from "./locator";
+import type { Maps } from "./maps";
+
+export interface GeoServices {
+  geo: Geo;
+  locator: Locator;
+  maps: Maps;
+}

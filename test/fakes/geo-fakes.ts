@@ -1,6 +1,7 @@
-import type { GeoServices } from "@/services/geo-services";
-import type { CoreServices } from "@/services/services";
+import { createFakeGeo } from "./geo";
+import { createFakeLocator } from "./locator";
+import { createFakeMaps } from "./maps";
 
-export function createGeoFakes(_core: CoreServices): GeoServices {
-  return {};
+export function createGeoFakes() {
+  return { geo: createFakeGeo(), locator: createFakeLocator(), maps: createFakeMaps() };
 }

@@ -54,7 +54,7 @@ export function createFakeServices({ clock = { now: () => Date.now() } } = {}) {
     ...createAiFakes(core),
     ...createArchiveFakes(core),
     ...createCallFakes(core),
-    ...createGeoFakes(core),
+    ...createGeoFakes(),
     ...createMediaFakes(core),
     ...createPasskeyFakes(core),
     ...createSecurityFakes(core),

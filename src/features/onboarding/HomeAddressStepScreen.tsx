@@ -1,20 +1,24 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { ScreenContainer } from "@/components/ScreenContainer";
+import { AppText } from "@/components/AppText";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { useSettingMutation } from "@/db/hooks/use-setting";
+import { writeSetting } from "@/db/settings";
 import { IS_ONBOARDED_SETTING } from "@/domain/app-settings";
+import { HomeAddressForm } from "@/features/places/HomeAddressForm";
 
-// PENDING
+import { RouteIllustration } from "./RouteIllustration";
+
 export function HomeAddressStepScreen(): ReactNode {
-  const onboarding = useSettingMutation(IS_ONBOARDED_SETTING);
   return (
-    <ScreenContainer
+    <HomeAddressForm
       header={<ScreenHeader navigation="back" overline="Optional" title="Where's home?" />}
-      footer={<Button label="Skip for now" onPress={() => onboarding.mutate(true)} />}
+      getSubmitLabel={({ isEmpty }) => (isEmpty ? "Skip for now" : "Continue")}
+      onSubmit={(transaction) => writeSetting(transaction, IS_ONBOARDED_SETTING, true)}
     >
-      {null}
-    </ScreenContainer>
+      <RouteIllustration />
+      <AppText color="textSecondary" align="center">
+        Each profile can show how far the drive is. Just your town is enough.
+      </AppText>
+    </HomeAddressForm>
   );
 }

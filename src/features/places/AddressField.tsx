@@ -1,33 +1,39 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
-import { TextField } from "@/components/TextField";
+import { type AddressValue, getCoordinates } from "@/domain/address";
+import { createAddressValue } from "@/domain/place-suggestions";
 
-export interface AddressValue {
-  address: string;
-  lat: number | null;
-  lng: number | null;
-}
+import { SuggestionField } from "./suggestions/SuggestionField";
 
-// PENDING
-export function AddressField({
-  label,
-  value,
-  onChange,
-  errorMessage,
-}: {
+interface AddressFieldProps {
   label: string;
   value: AddressValue;
   onChange(value: AddressValue): void;
   errorMessage?: string;
   autoFocus?: boolean;
-}): ReactNode {
+}
+
+/** A geocoder picks one match without asking, so `geocodedAddress` is shown for the user to check. */
+function getCaption(value: AddressValue, geocodedAddress: string | null): string {
+  if (value.address.trim() === "") return "";
+  if (!getCoordinates(value)) return "Kept as typed. Pick a suggestion to get the driving distance.";
+  return geocodedAddress === null ? "" : `Found at ${geocodedAddress}`;
+}
+
+export function AddressField({ value, onChange, ...fieldProps }: AddressFieldProps): ReactNode {
+  const [geocodedAddress, setGeocodedAddress] = useState<string | null>(null);
   return (
-    <TextField
-      label={label}
-      icon="location-outline"
-      value={value.address}
-      errorMessage={errorMessage}
+    <SuggestionField
+      {...fieldProps}
+      placeholder="Street and town"
+      place={{ ...value, name: value.address }}
+      isPlaceName={false}
+      caption={getCaption(value, geocodedAddress)}
       onChangeText={(address) => onChange({ address, lat: null, lng: null })}
+      onSelect={(selection) => {
+        setGeocodedAddress(selection.kind === "geocoded" ? selection.place.address : null);
+        onChange(createAddressValue(selection));
+      }}
     />
   );
 }

@@ -1,27 +1,27 @@
 import type { ReactNode } from "react";
 
-import { TextField } from "@/components/TextField";
 import type { PlaceFields } from "@/domain/place";
 
-// PENDING
-export function PlaceField({
-  value,
-  onChange,
-  errorMessage,
-}: {
+import { SuggestionField } from "./suggestions/SuggestionField";
+
+interface PlaceFieldProps {
   value: PlaceFields;
   onChange(value: PlaceFields): void;
   errorMessage?: string;
-}): ReactNode {
+}
+
+export function PlaceField({ value, onChange, errorMessage }: PlaceFieldProps): ReactNode {
   return (
-    <TextField
+    <SuggestionField
+      isPlaceName
       isLabelHidden
       label="Place"
       placeholder="Where?"
-      icon="location-outline"
-      value={value.name}
+      place={value}
+      caption={value.address === value.name ? "" : value.address}
       errorMessage={errorMessage}
       onChangeText={(name) => onChange({ name, address: "", lat: null, lng: null })}
+      onSelect={({ place }) => onChange(place)}
     />
   );
 }

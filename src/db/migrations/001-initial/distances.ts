@@ -7,7 +7,9 @@ export const DISTANCE_TABLES = `
     lat REAL NOT NULL,
     lng REAL NOT NULL,
     driveKm REAL NOT NULL,
-    driveMinutes INTEGER NOT NULL,
-    isEstimate INTEGER NOT NULL
+    driveMinutes INTEGER,
+    isEstimate INTEGER NOT NULL,
+    -- When the server answered, with a route or a 404. Null for a guest's estimate.
+    answeredAt INTEGER
   );
 `;
