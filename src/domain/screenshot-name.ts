@@ -9,6 +9,12 @@ const NON_NAME_CHARACTERS_PATTERN = /[^\p{L}\p{M}\p{Nd}'’.·・-]+|\p{Variatio
 const BIO_PATTERN = /[@#]\w|https?:|www\.|\.\w{2,4}\/|,.*,/;
 const MAX_NAME_WORD_COUNT = 6;
 
+/** A long name has a few lower-case particles ("de los"), while a sentence is mostly lower case. */
+function isSentence(words: string[]): boolean {
+  const lowerCaseCount = words.filter((word) => /^\p{Ll}/u.test(word)).length;
+  return words.length > MAX_NAME_WORD_COUNT || (words.length > 3 && lowerCaseCount > words.length / 2);
+}
+
 /** Returns the name in a display-name line without pronouns, tagline and symbols, or null when it holds none. */
 export function cleanDisplayName(text: string): string | null {
   const [namePart = ""] = text
@@ -21,6 +27,6 @@ export function cleanDisplayName(text: string): string | null {
     .replace(PRONOUNS_PATTERN, "")
     .split(NON_NAME_CHARACTERS_PATTERN)
     .filter((word) => /\p{L}/u.test(word));
-  if (words.length > MAX_NAME_WORD_COUNT) return null;
+  if (isSentence(words)) return null;
   return profileNameSchema.safeParse(words.join(" ")).data ?? null;
 }

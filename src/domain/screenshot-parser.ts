@@ -1,73 +1,96 @@
 // Finds a profile by its layout, so that no interface language is assumed. The anchor is the row of post, follower
 // and following counts: the handle is in the title bar above it, and the name is either directly above the counts
-// or the first line under the avatar. Distances are in line heights, so the screen size does not matter.
+// or the first line below them. Distances are in line heights, so the screen size does not matter.
 import { parseInstagramHandle } from "./instagram";
 import { cleanDisplayName } from "./screenshot-name";
-import { findCountsFrame, type Frame, groupIntoRows, type RecognizedLine } from "./screenshot-rows";
+import {
+  type CountsFrame,
+  findCountsFrame,
+  type Frame,
+  groupIntoRows,
+  type RecognizedLine,
+} from "./screenshot-rows";
 
 export interface ScreenshotProfile {
   name: string | null;
   handle: string | null;
 }
 
-/** Returns the handle in a title-bar line, where the back arrow, badges and menu icons read as stray characters. */
-function parseTitle(text: string): string | null {
-  const words = text
-    .replace(/(\.{2,}|…)/g, (dots, _group, offset) => (/\w/.test(text.charAt(offset - 1)) ? dots : " "))
+const CLOCK_OR_BATTERY_PATTERN = /(^|\s)\d{1,2}[:.h]\d\d(?![\w.])|\d ?%|% ?\d/;
+
+/** Returns the line's only word, ignoring the stray characters that an arrow, a badge or a menu icon reads as. */
+function findOnlyWord(text: string): string | null {
+  const [word = null, ...otherWords] = text
     .replace(/(?<=\w) ?([._]) ?(?=\w)/g, "$1")
-    .split(/[^\p{L}\p{N}._:%…]+/u)
-    .filter((word) => word.length > 1);
-  const [word] = words;
-  if (word === undefined || words.length > 1 || !/[a-z]/.test(word)) return null;
-  return parseInstagramHandle(word);
+    .split(/[^\p{L}\p{N}._…]+/u)
+    .filter((part) => part.length > 1 && /\p{Ll}/u.test(part));
+  return otherWords.length === 0 ? word : null;
 }
 
-function isStatusBar(row: RecognizedLine[]): boolean {
-  return row.some(({ text }) => /(^|\s)\d{1,2}[:.h]\d\d(?![\w.])|\d ?%|% ?\d/.test(text));
+/** The title is set in the largest type. A note over the avatar and a link back to another app are smaller. */
+function findTitle(lines: RecognizedLine[]): RecognizedLine | undefined {
+  return lines
+    .filter(({ text }) => findOnlyWord(text) !== null)
+    .sort((first, second) => second.frame.height - first.frame.height)[0];
 }
 
 function getBottom({ top, height }: Frame): number {
   return top + height;
 }
 
-function findNameAboveCounts(rowsAbove: RecognizedLine[][], counts: Frame): RecognizedLine | undefined {
-  return rowsAbove
-    .flat()
+function findNameAboveCounts(linesAbove: RecognizedLine[], counts: CountsFrame): RecognizedLine | undefined {
+  // A wide layout has no title bar, and aligns the handle with the counts too.
+  const title = counts.isInline ? findTitle(linesAbove) : undefined;
+  return linesAbove
+    .filter((line) => line !== title)
     .findLast(
       ({ frame }) =>
-        Math.abs(frame.left - counts.left) <= frame.height &&
+        Math.abs(frame.left - counts.left) <= 2 * frame.height &&
         counts.top - getBottom(frame) <= 1.8 * frame.height,
     );
 }
 
-/** The name starts at the screen's margin. A button's label is centred, and shares its row with another. */
-function findNameUnderAvatar(rows: RecognizedLine[][], counts: Frame): RecognizedLine | undefined {
-  const rowsBelow = rows.filter((row) => row.every(({ frame }) => frame.top >= getBottom(counts)));
-  const [line, nextLine] = rowsBelow[0] ?? [];
+/** The name starts at the margin. A button's label is centred, and shares its row with another. */
+function findNameBelowCounts(rows: RecognizedLine[][], counts: CountsFrame): RecognizedLine | undefined {
+  const [line, nextLine] = rows.find((row) => row.every(({ frame }) => frame.top >= getBottom(counts))) ?? [];
   if (!line) return undefined;
 
   const { left, top, width, height } = line.frame;
-  const isAtMargin = left < counts.left / 4;
-  const isNearAvatar = top - getBottom(counts) <= 6 * height;
+  const isAtMargin = counts.isInline ? Math.abs(left - counts.left) <= height : left < counts.left / 4;
+  const isNearCounts = top - getBottom(counts) <= 6 * height;
   const isButtonRow = nextLine !== undefined && nextLine.frame.left - (left + width) > 3 * height;
-  return isAtMargin && isNearAvatar && !isButtonRow ? line : undefined;
+  return isAtMargin && isNearCounts && !isButtonRow ? line : undefined;
+}
+
+function parseLeftToRight(lines: RecognizedLine[]): ScreenshotProfile & { counts: CountsFrame | null } {
+  const rows = groupIntoRows(lines);
+  const counts = findCountsFrame(rows);
+  if (!counts) return { name: null, handle: null, counts };
+
+  const linesAbove = rows
+    .filter((row) => !row.some(({ text }) => CLOCK_OR_BATTERY_PATTERN.test(text)))
+    .flat()
+    .filter(({ frame }) => frame.top + frame.height / 2 < counts.top);
+  const nameLine = findNameAboveCounts(linesAbove, counts) ?? findNameBelowCounts(rows, counts);
+  const title = findTitle(linesAbove.filter((line) => line !== nameLine));
+  return {
+    name: cleanDisplayName(nameLine?.text ?? ""),
+    handle: parseInstagramHandle(findOnlyWord(title?.text ?? "") ?? ""),
+    counts,
+  };
+}
+
+function mirrorLines(lines: RecognizedLine[]): RecognizedLine[] {
+  const rightEdge = Math.max(...lines.map(({ frame }) => frame.left + frame.width));
+  return lines.map(({ text, frame }) => ({
+    text,
+    frame: { ...frame, left: rightEdge - frame.left - frame.width },
+  }));
 }
 
 export function parseProfileScreenshot(lines: RecognizedLine[]): ScreenshotProfile {
-  const rows = groupIntoRows(lines);
-  const counts = findCountsFrame(rows);
-  if (!counts) return { name: null, handle: null };
-
-  const rowsAbove = rows
-    .map((row) => row.filter(({ frame }) => frame.top + frame.height / 2 < counts.top))
-    .filter((row) => !isStatusBar(row));
-  const nameLine = findNameAboveCounts(rowsAbove, counts) ?? findNameUnderAvatar(rows, counts);
-  // The title is set in the largest type. A note over the avatar and a link back to another app are smaller.
-  const [handle = null] = rowsAbove
-    .flat()
-    .filter((line) => line !== nameLine)
-    .sort((first, second) => second.frame.height - first.frame.height)
-    .flatMap(({ text }) => parseTitle(text) ?? []);
-
-  return { name: nameLine ? cleanDisplayName(nameLine.text) : null, handle };
+  const { name, handle, counts } = parseLeftToRight(lines);
+  // With no room for the avatar to the left of the counts, the interface runs from right to left.
+  const isRightToLeft = counts !== null && counts.left < counts.width / 4;
+  return { name: name ?? (isRightToLeft ? parseLeftToRight(mirrorLines(lines)).name : null), handle };
 }

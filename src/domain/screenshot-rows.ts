@@ -11,6 +11,11 @@ export interface RecognizedLine {
   frame: Frame;
 }
 
+export interface CountsFrame extends Frame {
+  /** Each label is beside its count, not under it. */
+  isInline: boolean;
+}
+
 const COUNT_COLUMN_COUNT = 3;
 
 /** A number with any separators and an optional short unit: "1,482", "10.4K", "1 234", "12,5 mil", "1.2万". */
@@ -51,9 +56,14 @@ function countMatches(lines: RecognizedLine[], pattern: RegExp): number {
   return lines.flatMap(({ text }) => text.match(pattern) ?? []).length;
 }
 
-/** Recognition often skips a lone digit, reads 0 as the letter O, or merges neighbouring columns into one line. */
+function isCountLine({ text }: RecognizedLine): boolean {
+  // Recognition can read 0 as the letter O.
+  return COUNTS_PATTERN.test(text) || /^[oO]$/.test(text);
+}
+
+/** Recognition can skip a lone digit, or merge neighbouring columns into one line. */
 function findStackedCounts(row: RecognizedLine[], linesBelow: RecognizedLine[]): RecognizedLine[] | null {
-  const numbers = row.filter(({ text }) => COUNTS_PATTERN.test(text.replace(/^[oO]$/, "0")));
+  const numbers = row.filter(isCountLine);
   if (countMatches(numbers, /\S+/g) < COUNT_COLUMN_COUNT - 1) return null;
 
   const { top, height } = getBoundingFrame(numbers);
@@ -77,11 +87,18 @@ function findInlineCounts(row: RecognizedLine[]): RecognizedLine[] | null {
 }
 
 /** Returns the frame around the post, follower and following counts and their labels. */
-export function findCountsFrame(rows: RecognizedLine[][]): Frame | null {
+export function findCountsFrame(rows: RecognizedLine[][]): CountsFrame | null {
   for (const [rowIndex, row] of rows.entries()) {
-    const linesBelow = rows.slice(rowIndex + 1, rowIndex + 3).flat();
-    const lines = findStackedCounts(row, linesBelow) ?? findInlineCounts(row);
-    if (lines) return getBoundingFrame(lines);
+    const stackedLines = findStackedCounts(row, rows.slice(rowIndex + 1, rowIndex + 3).flat());
+    const lines = stackedLines ?? findInlineCounts(row);
+    if (lines) return { ...getBoundingFrame(lines), isInline: !stackedLines };
   }
-  return null;
+
+  // Labels in a script that the recognizer lacks are missing, which leaves a single row of three numbers.
+  const [numberRow, ...otherNumberRows] = rows.filter(
+    (row) => row.length === COUNT_COLUMN_COUNT && row.every(isCountLine),
+  );
+  return numberRow && otherNumberRows.length === 0
+    ? { ...getBoundingFrame(numberRow), isInline: false }
+    : null;
 }

@@ -4,9 +4,11 @@ import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
 import { deleteMedia, restoreMedia } from "@/db/media";
 import type { MediaItem } from "@/domain/media";
 import { formatMediaCount } from "@/domain/media-format";
+import { useTheme } from "@/theme/theme-context";
 
 /** Returns a function that asks, deletes `items`, offers Undo and then calls `onDeleted`. */
 export function useMediaDeletion(): (items: MediaItem[], onDeleted?: () => void) => Promise<void> {
+  const { scheme } = useTheme();
   const deletion = useDatabaseMutation(deleteMedia);
   const restoration = useDatabaseMutation(restoreMedia);
 
@@ -17,6 +19,7 @@ export function useMediaDeletion(): (items: MediaItem[], onDeleted?: () => void)
       message: `This removes ${items.length === 1 ? "it" : "them"} from your journal. Your photo library isn't affected.`,
       confirmLabel: "Delete",
       isDestructive: true,
+      colorScheme: scheme,
     });
     if (!isConfirmed) return;
 
