@@ -1,6 +1,5 @@
 import { Asset } from "expo-asset";
 
-import { IMPORT_CACHE_DIRECTORIES } from "@/domain/media-paths";
 import type { PickedMedia } from "@/domain/picked-media";
 import type { FileStore } from "@/services/file-store";
 
@@ -15,11 +14,14 @@ export function getSampleUrl(path: string): string {
   return Asset.fromModule(samples(`./${path}`)).uri;
 }
 
+/** Avoids the directories that the app empties at launch, because the demo journal can be loading by then. */
+export function createTemporaryUri(fileStore: FileStore, fileName: string): string {
+  return fileStore.getCacheUri(`stand-ins/${crypto.randomUUID()}-${encodeURIComponent(fileName)}`);
+}
+
 /** Copies `file` into the cache directory, as a phone's picker does. */
 export async function copyPickedFile(fileStore: FileStore, file: File): Promise<PickedMedia> {
-  const uri = fileStore.getCacheUri(
-    `${IMPORT_CACHE_DIRECTORIES.picker}/${crypto.randomUUID()}-${encodeURIComponent(file.name)}`,
-  );
+  const uri = createTemporaryUri(fileStore, file.name);
   await fileStore.writeFile(uri, new Uint8Array(await file.arrayBuffer()));
   return { uri, kind: file.type.startsWith("video/") ? "video" : "image", fileName: file.name, exif: null };
 }

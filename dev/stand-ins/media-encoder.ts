@@ -1,9 +1,9 @@
 import { calculateScaledWidth } from "@/domain/image-size";
-import { IMPORT_CACHE_DIRECTORIES } from "@/domain/media-paths";
 import type { FileStore } from "@/services/file-store";
 import type { EncodedImage, MediaEncoder } from "@/services/media-encoder";
 
 import { addPreviewOption } from "../controls/control-panel";
+import { createTemporaryUri } from "../demo/sample-media";
 
 const SLOW_DELAY_MS = 1000;
 
@@ -36,7 +36,7 @@ export function createBrowserMediaEncoder(fileStore: FileStore): MediaEncoder {
     bitmap.close();
 
     const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: 0.88 });
-    const uri = fileStore.getCacheUri(`${IMPORT_CACHE_DIRECTORIES.encoder}/${crypto.randomUUID()}.jpg`);
+    const uri = createTemporaryUri(fileStore, "encoded.jpg");
     await fileStore.writeFile(uri, new Uint8Array(await jpeg.arrayBuffer()));
     return { uri, width, height };
   }
