@@ -15,9 +15,6 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("no-photo");
   await app.findByRole("button", /^Vault/).scrollIntoViewIfNeeded();
   await captureScreen("no-media");
-  await app.tapButton("Add photos or videos");
-  await captureScreen("add-menu");
-  await app.tapButton("Close");
 
   await openCamera("denied");
   await captureScreen("denied");

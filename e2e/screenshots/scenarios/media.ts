@@ -39,6 +39,9 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("no-matches");
   await app.tapButton("Show everything");
 
+  await app.tapButton("Add photos or videos");
+  await captureScreen("add-menu");
+  await app.tapButton("Close");
   await addFromLibrary("bad files");
   await app.findByRole("button", "OK").waitFor();
   await captureScreen("import-failures");

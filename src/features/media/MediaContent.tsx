@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import type { MediaItem } from "@/domain/media";
-import { useServices } from "@/services/services-context";
 
+import { JournalVideo } from "./JournalVideo";
 import { useMediaLabel } from "./use-media-label";
 import { useViewer } from "./viewer-context";
 import { ViewerMessage } from "./ViewerMessage";
@@ -30,7 +30,6 @@ export function MediaContent({
   cachePolicy,
   placeholder,
 }: MediaContentProps): ReactNode {
-  const { VideoPlayer } = useServices();
   const { barInsets } = useViewer();
   const label = useMediaLabel(item);
   const [hasFailed, setHasFailed] = useState(false);
@@ -49,7 +48,7 @@ export function MediaContent({
   if (item.type === "video") {
     return (
       <View style={[StyleSheet.absoluteFill, barInsets]}>
-        {isActive ? <VideoPlayer uri={uri} onError={() => setHasFailed(true)} /> : placeholder}
+        {isActive ? <JournalVideo uri={uri} onError={() => setHasFailed(true)} /> : placeholder}
       </View>
     );
   }

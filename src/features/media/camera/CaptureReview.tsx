@@ -18,6 +18,7 @@ import { IMPORT_FAILURE_MESSAGES } from "../import/import-error";
 import { importMedia, type ImportResult } from "../import/import-media";
 import { IMPORT_SCOPE } from "../import/import-scope";
 import { formatImportSummary } from "../import/import-summary";
+import { JournalVideo } from "../JournalVideo";
 import { CameraLayout } from "./CameraLayout";
 
 interface CaptureReviewProps {
@@ -30,7 +31,7 @@ interface CaptureReviewProps {
 export function CaptureReview({ profileId, capture, onRetake }: CaptureReviewProps): ReactNode {
   const database = useDatabase();
   const services = useServices();
-  const { fileStore, VideoPlayer } = services;
+  const { fileStore } = services;
   const allowLeaving = useDiscardGuard(true);
 
   const saving = useMutation({
@@ -75,7 +76,7 @@ export function CaptureReview({ profileId, capture, onRetake }: CaptureReviewPro
       }
     >
       {capture.kind === "video" ? (
-        <VideoPlayer
+        <JournalVideo
           uri={capture.uri}
           onError={() => showToast({ message: "That recording can't be played. Try another take." })}
         />

@@ -27,7 +27,7 @@ async function prepareImage(
   const { uri, ...size } = await mediaEncoder.encodeJpeg(picked.uri, MAX_PHOTO_PIXEL_COUNT);
   try {
     const thumbnail = await mediaEncoder.encodeJpeg(uri, MAX_THUMBNAIL_PIXEL_COUNT);
-    await fileStore.deleteFile(picked.uri);
+    await discardPickedMedia(fileStore, picked);
     const type = isScreenshot(picked, size) ? "screenshot" : "photo";
     return {
       fields: { type, fileExtension: "jpg", durationMs: null, ...size },

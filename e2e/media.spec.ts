@@ -1,0 +1,111 @@
+import { expect } from "@playwright/test";
+
+import { test } from "./support/fixtures";
+import type { PreviewApp } from "./support/preview-app";
+
+type Point = [x: number, y: number];
+
+const SCREEN_WIDTH = 390;
+const STEP_COUNT = 12;
+
+test.use({ hasTouch: true });
+
+/** Moves one finger along each of `paths` at the same time. */
+async function dragFingers({ page }: PreviewApp, ...paths: [Point, Point][]) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= STEP_COUNT; step++) {
+    const touchPoints = paths.map(([[startX, startY], [endX, endY]]) => ({
+      x: startX + ((endX - startX) * step) / STEP_COUNT,
+      y: startY + ((endY - startY) * step) / STEP_COUNT,
+    }));
+    await session.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints,
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+const swipeLeft = (app: PreviewApp, y: number) =>
+  dragFingers(app, [
+    [340, y],
+    [40, y],
+  ]);
+const getPhotoBox = (app: PreviewApp) => app.findByRole("img", /^Photo,/).boundingBox();
+
+async function openViewer(app: PreviewApp) {
+  await app.tapButton("Photo 1 of 4");
+  await expect(app.findByRole("img", /^Photo,/)).toBeVisible();
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.runPreviewAction("Load demo journal");
+  await app.tapButton(/^Maya,/);
+});
+
+test("photos swipe in the header and the viewer, and a swipe down closes the viewer", async ({
+  app,
+  page,
+}) => {
+  await app.findByRole("button", "Photo 1 of 4").waitFor();
+  await swipeLeft(app, 200);
+  await expect(app.findByRole("button", "Photo 2 of 4")).toBeInViewport({ ratio: 1 });
+
+  await app.tapButton("Photo 2 of 4");
+  await expect(page.getByText("· 2 of 4")).toBeVisible();
+  await swipeLeft(app, 420);
+  await expect(page.getByText("· 3 of 4")).toBeVisible();
+
+  await dragFingers(app, [
+    [195, 300],
+    [195, 600],
+  ]);
+  await expect(page).toHaveURL(/\/profiles\/[\w-]+$/);
+});
+
+test("a pinch zooms, and a drag then pans instead of turning the page", async ({ app, page }) => {
+  await openViewer(app);
+
+  await dragFingers(
+    app,
+    [
+      [165, 420],
+      [45, 420],
+    ],
+    [
+      [225, 420],
+      [345, 420],
+    ],
+  );
+  await expect.poll(async () => (await getPhotoBox(app))?.width).toBeGreaterThan(2 * SCREEN_WIDTH);
+  const zoomedBox = await getPhotoBox(app);
+  await swipeLeft(app, 420);
+
+  await expect.poll(async () => (await getPhotoBox(app))?.x).toBeLessThan(zoomedBox.x - 100);
+  await expect(page.getByText("· 1 of 4")).toBeVisible();
+});
+
+test("a double tap zooms in and out, and a single tap hides the bars", async ({ app, page }) => {
+  await openViewer(app);
+
+  await page.mouse.dblclick(195, 420);
+  await expect.poll(async () => (await getPhotoBox(app))?.width).toBe(2.5 * SCREEN_WIDTH);
+  await page.mouse.dblclick(195, 420);
+  await expect.poll(async () => (await getPhotoBox(app))?.width).toBe(SCREEN_WIDTH);
+
+  await page.touchscreen.tap(195, 420);
+  await expect(app.findByRole("button", "Close")).toBeHidden();
+});
+
+test("an imported video plays after a restart", async ({ app, page }) => {
+  await app.tapElement("radio", "Media");
+  await app.tapButton("See all media");
+  await app.tapButton("Add photos or videos");
+  await app.tapButton(/^Choose from library/);
+  await page.getByText("Added 3 items").waitFor();
+
+  await app.openPath(page.url());
+  await app.tapButton(/^Video,/);
+
+  await expect.poll(() => page.locator("video").evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+});
