@@ -13,6 +13,9 @@ export const RINGTONE_NAMES: Record<Ringtone, string> = {
   pulse: "Pulse",
 };
 
+/** Holds the caller photo and the recording, inside the documents directory. */
+export const CALL_FILE_DIRECTORY = "rescue-call";
+
 /** Paths are relative to the documents directory. */
 export const callChoicesSchema = z.object({
   callerName: createRequiredTextSchema(60, "Add the caller's name."),
@@ -40,3 +43,6 @@ export const CALL_CHOICES_SETTING: SettingDefinition<CallChoices> = {
     recording: null,
   },
 };
+
+export const callerSchema = callChoicesSchema.pick({ callerName: true, callerPhotoPath: true });
+export type Caller = z.infer<typeof callerSchema>;

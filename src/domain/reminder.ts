@@ -21,20 +21,31 @@ export const reminderFieldsSchema = z.object({
 export type ReminderFields = z.infer<typeof reminderFieldsSchema>;
 export type Reminder = ReminderFields & { id: string };
 
-export type ReminderListItem = Pick<Reminder, "id" | "title" | "fireAt" | "done"> & { profileName: string | null };
+export type ReminderListItem = Pick<Reminder, "id" | "title" | "fireAt" | "done"> & {
+  profileName: string | null;
+};
 export type ReminderStatus = "overdue" | "upcoming" | "done";
 
 const reminderFormSchema = reminderFieldsSchema.omit({ leadMinutes: true, done: true });
 export type ReminderFormValues = z.infer<typeof reminderFormSchema>;
 
 /** Refuses a past time, except `storedFireAt`: an overdue reminder can be renamed without being moved. */
-export function createReminderFormSchema(getTime: () => number, storedFireAt?: number): typeof reminderFormSchema {
+export function createReminderFormSchema(
+  getTime: () => number,
+  storedFireAt?: number,
+): typeof reminderFormSchema {
   return reminderFormSchema.extend({
-    fireAt: timestampSchema.refine((fireAt) => fireAt === storedFireAt || fireAt > getTime(), PAST_TIME_MESSAGE),
+    fireAt: timestampSchema.refine(
+      (fireAt) => fireAt === storedFireAt || fireAt > getTime(),
+      PAST_TIME_MESSAGE,
+    ),
   });
 }
 
-export function getReminderStatus({ done, fireAt }: Pick<Reminder, "done" | "fireAt">, now: number): ReminderStatus {
+export function getReminderStatus(
+  { done, fireAt }: Pick<Reminder, "done" | "fireAt">,
+  now: number,
+): ReminderStatus {
   if (done) return "done";
   return fireAt <= now ? "overdue" : "upcoming";
 }
@@ -59,7 +70,11 @@ export function createReminderNotification(
 }
 
 /** Returns the `count` reminders nearest to `now`, in time order, so that old overdue ones never hide today's. */
-export function selectDueReminders(reminders: ReminderListItem[], now: number, count: number): ReminderListItem[] {
+export function selectDueReminders(
+  reminders: ReminderListItem[],
+  now: number,
+  count: number,
+): ReminderListItem[] {
   return [...reminders]
     .sort((first, second) => Math.abs(first.fireAt - now) - Math.abs(second.fireAt - now))
     .slice(0, count)

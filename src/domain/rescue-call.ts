@@ -33,11 +33,11 @@ export const RESCUE_CALL_SETTING: SettingDefinition<RescueCall | null> = {
   defaultValue: null,
 };
 
-export function createCall(choices: CallChoices, fireAt: number, now: number): RescueCall {
+export function createCall(choices: CallChoices, now: number, fireAt = now + choices.delayMinutes * MINUTE_MS): RescueCall {
   return { choices, fireAt, state: "scheduled", stateChangedAt: now, isMissed: false, isScreenShown: false };
 }
 
-export function isCallInProgress({ state }: RescueCall): boolean {
+function isCallInProgress({ state }: RescueCall): boolean {
   return state === "ringing" || state === "answered";
 }
 
@@ -57,7 +57,8 @@ function showState(call: RescueCall, state: RescueCall["state"], now: number): R
 
 function applyElapsedTime(call: RescueCall, now: number): RescueCall {
   const timeoutAt = call.fireAt + RING_TIMEOUT_MS;
-  if (isAwaitingAnswer(call) && now >= timeoutAt) return { ...showState(call, "ended", timeoutAt), isMissed: true };
+  if (isAwaitingAnswer(call) && now >= timeoutAt)
+    return { ...showState(call, "ended", timeoutAt), isMissed: true };
   return call.state === "scheduled" && now >= call.fireAt ? showState(call, "ringing", now) : call;
 }
 
@@ -84,7 +85,8 @@ const TRANSITIONS = {
   answer: (call, now) => (call.state === "ringing" ? showState(call, "answered", now) : call),
   decline: (call, now) => (call.state === "ringing" ? showState(call, "ended", now) : call),
   hangUp: (call, now) => (call.state === "answered" ? showState(call, "ended", now) : call),
-  cancel: (call, now) => (call.state === "scheduled" ? { ...call, state: "cancelled", stateChangedAt: now } : call),
+  cancel: (call, now) =>
+    call.state === "scheduled" ? { ...call, state: "cancelled", stateChangedAt: now } : call,
   showStandby: (call) => (call.state === "scheduled" ? { ...call, isScreenShown: true } : call),
   showJournal: (call) => (isCallInProgress(call) ? call : { ...call, isScreenShown: false }),
 } satisfies Record<string, (call: RescueCall, now: number) => RescueCall>;

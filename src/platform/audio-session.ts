@@ -12,7 +12,11 @@ const DEFAULT_MODE: NativeAudioMode = {
   shouldPlayInBackground: false,
   interruptionMode: "mixWithOthers",
 };
-const SPEAKER_MODE: NativeAudioMode = { ...DEFAULT_MODE, playsInSilentMode: true, interruptionMode: "doNotMix" };
+const SPEAKER_MODE: NativeAudioMode = {
+  ...DEFAULT_MODE,
+  playsInSilentMode: true,
+  interruptionMode: "doNotMix",
+};
 
 // setAudioModeAsync resets omitted fields, differently per platform, so each mode is complete.
 const NATIVE_MODES: Record<SessionMode, NativeAudioMode> = {

@@ -8,5 +8,11 @@ import { createQuickAction } from "./quick-action";
 import { voiceRecorder } from "./voice-recorder";
 
 export function createCallAdapters(_core: CoreServices): CallServices {
-  return { notifier: createNotifier(), audio: createAudio(), voiceRecorder, handset, quickAction: createQuickAction() };
+  return {
+    notifier: createNotifier(),
+    audio: createAudio(),
+    voiceRecorder,
+    handset,
+    quickAction: createQuickAction(),
+  };
 }

@@ -69,7 +69,11 @@ async function registerCallCategory(): Promise<void> {
   await setNotificationCategoryAsync(
     CALL_CATEGORY_ID,
     [
-      { identifier: "decline", buttonTitle: "Decline", options: { opensAppToForeground: true, isDestructive: true } },
+      {
+        identifier: "decline",
+        buttonTitle: "Decline",
+        options: { opensAppToForeground: true, isDestructive: true },
+      },
       { identifier: "answer", buttonTitle: "Answer", options: { opensAppToForeground: true } },
     ],
     // A locked iPhone hides previews by default, and would otherwise show only "Notification".

@@ -40,7 +40,12 @@ export function createNotifier(): Notifier {
     // In the foreground a call rings on its own screen.
     async handleNotification({ request }) {
       const isShown = request.content.data?.kind !== "call";
-      return { shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown, shouldSetBadge: false };
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
     },
   });
 
@@ -58,7 +63,9 @@ export function createNotifier(): Notifier {
     },
     async listIds() {
       const pendingRequests = await Notifications.getAllScheduledNotificationsAsync();
-      const deliveredRequests = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request);
+      const deliveredRequests = (await Notifications.getPresentedNotificationsAsync()).map(
+        ({ request }) => request,
+      );
       return [...pendingRequests, ...deliveredRequests].map(({ identifier }) => identifier);
     },
     onTap: (kind, listener) => taps[kind].subscribe(listener),

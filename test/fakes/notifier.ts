@@ -1,5 +1,10 @@
 import type { LocalNotification } from "@/domain/notification";
-import { createTapBuffers, type NotificationPermission, type Notifier, type TapsByKind } from "@/services/notifier";
+import {
+  createTapBuffers,
+  type NotificationPermission,
+  type Notifier,
+  type TapsByKind,
+} from "@/services/notifier";
 
 const IOS_PENDING_LIMIT = 64;
 const MIN_LEAD_MS = 2000;
@@ -20,7 +25,8 @@ export interface FakeNotifier extends Notifier {
 export function createFakeNotifier(clock: { now(): number }): FakeNotifier {
   const taps = createTapBuffers();
   const notifications = new Map<string, LocalNotification>();
-  const listNotifications = () => [...notifications.values()].sort((first, second) => first.fireAt - second.fireAt);
+  const listNotifications = () =>
+    [...notifications.values()].sort((first, second) => first.fireAt - second.fireAt);
 
   const notifier: FakeNotifier = {
     permission: "granted",

@@ -24,12 +24,19 @@ export function DueRemindersSection(): ReactNode {
     <>
       <SectionHeader
         title="Reminders"
-        action={{ label: "See all", accessibilityLabel: "See all reminders", onPress: () => router.push("/reminders") }}
+        action={{
+          label: "See all",
+          accessibilityLabel: "See all reminders",
+          onPress: () => router.push("/reminders"),
+        }}
       />
       <QueryContent query={query}>
         {(reminders) =>
           reminders.length === 0 ? (
-            <AddReminderCard message="Nothing to remember right now." onAdd={() => router.push("/reminders/new")} />
+            <AddReminderCard
+              message="Nothing to remember right now."
+              onAdd={() => router.push("/reminders/new")}
+            />
           ) : (
             <>
               <ListCard>

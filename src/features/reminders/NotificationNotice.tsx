@@ -13,7 +13,8 @@ const MESSAGES: Record<NotificationKind, { denied: string; inexact: string }> = 
   },
   call: {
     denied: "The call can't ring while your phone is locked. It still rings on the standby screen.",
-    inexact: "On a locked phone the call can ring up to an hour late until you allow “Alarms & reminders” for Fondly.",
+    inexact:
+      "On a locked phone the call can ring up to an hour late until you allow “Alarms & reminders” for Fondly.",
   },
 };
 

@@ -21,12 +21,19 @@ export function ProfileRemindersSection({ profileId }: { profileId: string }): R
     <>
       <SectionHeader
         title="Reminders"
-        action={query.data?.length ? { label: "Add", accessibilityLabel: "Add a reminder", onPress: addReminder } : undefined}
+        action={
+          query.data?.length
+            ? { label: "Add", accessibilityLabel: "Add a reminder", onPress: addReminder }
+            : undefined
+        }
       />
       <QueryContent query={query}>
         {(reminders) =>
           reminders.length === 0 ? (
-            <AddReminderCard message="Get a nudge for their big day, or to send that text." onAdd={addReminder} />
+            <AddReminderCard
+              message="Get a nudge for their big day, or to send that text."
+              onAdd={addReminder}
+            />
           ) : (
             <ListCard>
               {reminders.map((reminder) => (

@@ -25,8 +25,9 @@ export function ReminderRow({ reminder, now, isProfileNameShown = true }: Remind
   const styles = useStyles();
   const { uses24HourClock } = useRegionalFormats();
   // The id is an input, because a recycled row can show another reminder by the time Undo is pressed.
-  const { mutate: setDone } = useDatabaseMutation((transaction, { id, done }: { id: string; done: boolean }) =>
-    updateRecord(transaction, "reminders", id, { done }),
+  const { mutate: setDone } = useDatabaseMutation(
+    (transaction, { id, done }: { id: string; done: boolean }) =>
+      updateRecord(transaction, "reminders", id, { done }),
   );
 
   const { id, title, fireAt, done, profileName } = reminder;
@@ -38,7 +39,10 @@ export function ReminderRow({ reminder, now, isProfileNameShown = true }: Remind
   ]);
 
   function offerUndo(): void {
-    showToast({ message: "Marked as done", action: { label: "Undo", onPress: () => setDone({ id, done: false }) } });
+    showToast({
+      message: "Marked as done",
+      action: { label: "Undo", onPress: () => setDone({ id, done: false }) },
+    });
   }
 
   return (
@@ -59,7 +63,11 @@ export function ReminderRow({ reminder, now, isProfileNameShown = true }: Remind
         onPress={() => router.push(`/reminders/${id}`)}
         style={styles.texts}
       >
-        <AppText variant="subheading" color={done ? "textSecondary" : "textPrimary"} style={done && styles.doneTitle}>
+        <AppText
+          variant="subheading"
+          color={done ? "textSecondary" : "textPrimary"}
+          style={done && styles.doneTitle}
+        >
           {title}
         </AppText>
         <AppText variant="caption" color={isOverdue ? "negative" : "textSecondary"}>

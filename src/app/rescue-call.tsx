@@ -1,0 +1,1 @@
+export { RescueCallScreen as default } from "@/features/rescue-call/setup/RescueCallScreen";

@@ -1,0 +1,116 @@
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ListCard } from "@/components/ListCard";
+import { ListRow } from "@/components/ListRow";
+import { Avatar } from "@/components/Portrait";
+import { SectionHeader } from "@/components/SectionHeader";
+import { type Option, SegmentedControl } from "@/components/SegmentedControl";
+import { showToast } from "@/components/ToastHost";
+import { updateCallChoices } from "@/db/call-choices";
+import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
+import { type CallChoices, RINGTONE_NAMES } from "@/domain/call-choices";
+import { formatDuration } from "@/domain/media-format";
+import { applyCallEvent, createCall, type RescueCall } from "@/domain/rescue-call";
+import { joinDetails } from "@/domain/text-format";
+import { NotificationNotice } from "@/features/reminders/NotificationNotice";
+import { useRequestNotificationPermission } from "@/features/reminders/use-notification-access";
+import { useServices } from "@/services/services-context";
+
+import { useCallController } from "../call-controller-context";
+import { getChosenMessage, RINGTONE_SOURCES } from "../call-sounds";
+import { CallerSheet } from "./CallerSheet";
+import { CallTips } from "./CallTips";
+import { MessageSheet } from "./MessageSheet";
+import { RingTimeCard } from "./RingTimeCard";
+import { RingtoneSheet } from "./RingtoneSheet";
+import { SoundRow } from "./SoundRow";
+
+const TEST_CALL_DELAY_MS = 5000;
+
+const MODE_OPTIONS: Option<CallChoices["mode"]>[] = [
+  { value: "audio", label: "Audio message" },
+  { value: "silent", label: "Silent" },
+];
+
+export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
+  const { clock, fileStore, playHaptic } = useServices();
+  const { saveCall } = useCallController();
+  const requestPermission = useRequestNotificationPermission();
+  const { mutate: updateChoices } = useDatabaseMutation(updateCallChoices);
+  const [exactTime, setExactTime] = useState<number | null>(null);
+  const [openSheet, setOpenSheet] = useState<"caller" | "ringtone" | "message" | null>(null);
+
+  const { callerName, callerPhotoPath, ringtone } = choices;
+  const message = getChosenMessage(choices, fileStore);
+  const sheetProps = { choices, onClose: () => setOpenSheet(null) };
+
+  /** The call is created after the permission prompt, so that the prompt does not use up its delay. */
+  async function startCall(buildCall: (now: number) => RescueCall): Promise<void> {
+    await requestPermission();
+    const isSaved = await saveCall(buildCall(clock.now()));
+    if (!isSaved) showToast({ message: "The call didn't save, so it only rings while Fondly stays open." });
+  }
+
+  function scheduleCall(): void {
+    if (exactTime !== null && exactTime <= clock.now()) playHaptic("error");
+    else void startCall((now) => createCall(choices, now, exactTime ?? undefined));
+  }
+
+  function startTestCall(): void {
+    void startCall((now) => applyCallEvent(createCall(choices, now, now + TEST_CALL_DELAY_MS), "showStandby", now));
+  }
+
+  return (
+    <SetupContainer footer={<Button label="Schedule call" onPress={scheduleCall} />}>
+      <NotificationNotice kind="call" isScheduled={false} />
+      <ListCard>
+        <ListRow
+          title={callerName}
+          subtitle="Caller name and photo"
+          icon={callerPhotoPath === null ? "person-outline" : undefined}
+          leading={callerPhotoPath !== null && <Avatar size={40} person={{ id: "", name: callerName, coverPath: callerPhotoPath }} />}
+          onPress={() => setOpenSheet("caller")}
+        />
+        <SoundRow
+          icon="musical-notes-outline"
+          title={RINGTONE_NAMES[ringtone]}
+          subtitle="Ringtone"
+          source={RINGTONE_SOURCES[ringtone]}
+          onPress={() => setOpenSheet("ringtone")}
+        />
+      </ListCard>
+
+      <SectionHeader title={exactTime === null ? "Ring in" : "Ring at"} />
+      <RingTimeCard
+        delayMinutes={choices.delayMinutes}
+        exactTime={exactTime}
+        onChangeDelay={(delayMinutes) => updateChoices({ delayMinutes })}
+        onChangeExactTime={setExactTime}
+      />
+
+      <SectionHeader title="When you answer" />
+      <SegmentedControl label="When you answer" options={MODE_OPTIONS} value={choices.mode} onChange={(mode) => updateChoices({ mode })} />
+      <ListCard>
+        {choices.mode === "audio" ? (
+          <SoundRow
+            icon="mic-outline"
+            title={message.title}
+            subtitle={joinDetails([formatDuration(message.durationMs), !choices.recording && "or record your own"])}
+            source={message.source}
+            onPress={() => setOpenSheet("message")}
+          />
+        ) : (
+          <ListRow icon="volume-mute-outline" title="You do the talking" subtitle="Only the call timer runs" />
+        )}
+      </ListCard>
+
+      <Button variant="secondary" icon="call-outline" label="Try a test call" onPress={startTestCall} />
+      <CallTips />
+
+      {openSheet === "caller" && <CallerSheet {...sheetProps} />}
+      {openSheet === "ringtone" && <RingtoneSheet {...sheetProps} />}
+      {openSheet === "message" && <MessageSheet {...sheetProps} />}
+    </SetupContainer>
+  );
+}
