@@ -1,7 +1,11 @@
+import { getChangedFields } from "@/domain/changed-fields";
+import type { DateSummary } from "@/domain/date-entry";
 import type { Reminder, ReminderFormValues, ReminderListItem } from "@/domain/reminder";
 
 import type { Reader, Transaction } from "./database";
-import { insertRecord, updateRecord } from "./records";
+import { selectDateSummaries } from "./date-summaries";
+import { COVER_PATH_SQL } from "./media";
+import { findRecord, insertRecord, saveRecord } from "./records";
 
 const NO_LIMIT = -1;
 
@@ -54,16 +58,39 @@ export async function createReminder(transaction: Transaction, values: ReminderF
   await insertRecord(transaction, "reminders", { ...values, leadMinutes: null, done: false });
 }
 
-/** A new time reopens a done reminder. A new time or date stops the reminder from following its date. */
-export function editReminder(
-  transaction: Transaction,
-  id: string,
-  changes: Partial<ReminderFormValues>,
-): Promise<void> {
+/**
+ * Writes the differences between `initial` and `values`. A new time reopens a done reminder, and a new time or date
+ * stops it from following its date.
+ */
+export async function editReminder(transaction: Transaction, initial: Reminder, values: ReminderFormValues): Promise<void> {
+  const changes = getChangedFields<ReminderFormValues>(initial, values);
   const isMoved = changes.fireAt !== undefined;
-  return updateRecord(transaction, "reminders", id, {
+  // Saving is the newer action when another device deleted the reminder meanwhile.
+  const stored = (await findRecord(transaction, "reminders", initial.id)) ?? initial;
+  await saveRecord(transaction, "reminders", initial.id, {
+    ...stored,
     ...changes,
-    ...(isMoved && { done: false }),
-    ...((isMoved || changes.dateId !== undefined) && { leadMinutes: null }),
+    done: stored.done && !isMoved,
+    leadMinutes: isMoved || changes.dateId !== undefined ? null : stored.leadMinutes,
   });
+}
+
+/** Returns the profile with its planned dates and the date `linkedDateId`, or null when there is no such profile. */
+export async function readReminderLinks(
+  reader: Reader,
+  profileId: string | null,
+  linkedDateId: string | null,
+): Promise<{ person: DateSummary["person"]; dates: DateSummary[] } | null> {
+  const [person] = await reader.selectRows<DateSummary["person"]>(
+    `SELECT id, name, ${COVER_PATH_SQL} AS coverPath FROM profiles WHERE id = ? AND deletedAt IS NULL`,
+    [profileId],
+  );
+  if (!person) return null;
+
+  const dates = await selectDateSummaries(
+    reader,
+    "WHERE profileId = ? AND (status = 'planned' OR dates.id = ?) ORDER BY startAt",
+    [profileId, linkedDateId],
+  );
+  return { person, dates };
 }

@@ -80,3 +80,15 @@ export function selectDueReminders(
     .slice(0, count)
     .sort((first, second) => first.fireAt - second.fireAt);
 }
+
+export interface ReminderGroup {
+  status: ReminderStatus;
+  reminders: ReminderListItem[];
+}
+
+/** Returns the groups that are not empty, and keeps the order of `reminders` within each. */
+export function groupReminders(reminders: ReminderListItem[], now: number): ReminderGroup[] {
+  return (["overdue", "upcoming", "done"] as const)
+    .map((status) => ({ status, reminders: reminders.filter((reminder) => getReminderStatus(reminder, now) === status) }))
+    .filter((group) => group.reminders.length > 0);
+}

@@ -33,7 +33,11 @@ export const RESCUE_CALL_SETTING: SettingDefinition<RescueCall | null> = {
   defaultValue: null,
 };
 
-export function createCall(choices: CallChoices, now: number, fireAt = now + choices.delayMinutes * MINUTE_MS): RescueCall {
+export function createCall(
+  choices: CallChoices,
+  now: number,
+  fireAt = now + choices.delayMinutes * MINUTE_MS,
+): RescueCall {
   return { choices, fireAt, state: "scheduled", stateChangedAt: now, isMissed: false, isScreenShown: false };
 }
 

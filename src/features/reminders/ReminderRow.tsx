@@ -18,10 +18,11 @@ interface ReminderRowProps {
   reminder: ReminderListItem;
   now: number;
   isProfileNameShown?: boolean;
+  hasDivider?: boolean;
 }
 
 /** A row of a `ListCard`: the circle toggles done, and the text opens the editor. */
-export function ReminderRow({ reminder, now, isProfileNameShown = true }: ReminderRowProps): ReactNode {
+export function ReminderRow({ reminder, now, isProfileNameShown = true, hasDivider = true }: ReminderRowProps): ReactNode {
   const styles = useStyles();
   const { uses24HourClock } = useRegionalFormats();
   // The id is an input, because a recycled row can show another reminder by the time Undo is pressed.
@@ -46,7 +47,7 @@ export function ReminderRow({ reminder, now, isProfileNameShown = true }: Remind
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasDivider && styles.divider]}>
       <Touchable
         role="checkbox"
         aria-label={title}
@@ -79,7 +80,8 @@ export function ReminderRow({ reminder, now, isProfileNameShown = true }: Remind
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: "row", borderTopWidth: 1, borderTopColor: colors.divider },
+  row: { flexDirection: "row" },
+  divider: { borderTopWidth: 1, borderTopColor: colors.divider },
   checkbox: { width: MIN_TOUCH_SIZE, justifyContent: "center", paddingLeft: SPACING.xs },
   texts: { flex: 1, gap: 1, paddingVertical: SPACING.md },
   doneTitle: { textDecorationLine: "line-through" },

@@ -29,16 +29,25 @@ export function RescueCallGate({ children }: { children: ReactNode }): ReactNode
 
   useEffect(() => {
     // A launcher without shortcuts rejects. The set-up screen offers the same call.
-    if (!services.device.isTablet) void Promise.allSettled([services.quickAction.register(QUICK_ACTION_TITLE)]);
+    if (!services.device.isTablet)
+      void Promise.allSettled([services.quickAction.register(QUICK_ACTION_TITLE)]);
   }, [services]);
 
   return (
     <CallControllerContext value={controller}>
-      <View collapsable={false} aria-hidden={isScreenShown} style={[styles.journal, isScreenShown && styles.hidden]}>
-        <IsCallScreenShownContext value={isScreenShown}>{isJournalMounted && children}</IsCallScreenShownContext>
+      <View
+        collapsable={false}
+        aria-hidden={isScreenShown}
+        style={[styles.journal, isScreenShown && styles.hidden]}
+      >
+        <IsCallScreenShownContext value={isScreenShown}>
+          {isJournalMounted && children}
+        </IsCallScreenShownContext>
       </View>
       {/* The system shows the app's last frame while a tapped notification opens it. */}
-      {isInBackground && call?.state === "scheduled" && <View style={[StyleSheet.absoluteFill, styles.blankFrame]} />}
+      {isInBackground && call?.state === "scheduled" && (
+        <View style={[StyleSheet.absoluteFill, styles.blankFrame]} />
+      )}
       {call && isScreenShown && <CallOverlay call={call} />}
     </CallControllerContext>
   );

@@ -32,7 +32,12 @@ export interface CallController {
 
 export function createCallController(
   database: Database,
-  { clock, appStatus, notifier, quickAction }: Pick<Services, "clock" | "appStatus" | "notifier" | "quickAction">,
+  {
+    clock,
+    appStatus,
+    notifier,
+    quickAction,
+  }: Pick<Services, "clock" | "appStatus" | "notifier" | "quickAction">,
 ): CallController {
   const publishedCall = createObservable<RescueCall | null | undefined>(undefined);
   let call: RescueCall | null = null;

@@ -18,7 +18,12 @@ export interface VoiceMessage {
   source: SoundSource;
 }
 
-const DEFAULT_MESSAGE: VoiceMessage = { id: "locked-out", title: "“I'm locked out”", durationMs: 34_000, source: lockedOut };
+const DEFAULT_MESSAGE: VoiceMessage = {
+  id: "locked-out",
+  title: "“I'm locked out”",
+  durationMs: 34_000,
+  source: lockedOut,
+};
 
 const BUNDLED_MESSAGES: VoiceMessage[] = [
   DEFAULT_MESSAGE,
@@ -28,7 +33,10 @@ const BUNDLED_MESSAGES: VoiceMessage[] = [
 export function listMessages({ recording }: CallChoices, fileStore: FileStore): VoiceMessage[] {
   if (!recording) return BUNDLED_MESSAGES;
   const source = fileStore.getDocumentUri(recording.path);
-  return [...BUNDLED_MESSAGES, { id: "recording", title: "Your recording", durationMs: recording.durationMs, source }];
+  return [
+    ...BUNDLED_MESSAGES,
+    { id: "recording", title: "Your recording", durationMs: recording.durationMs, source },
+  ];
 }
 
 export function getChosenMessage(choices: CallChoices, fileStore: FileStore): VoiceMessage {

@@ -14,11 +14,20 @@ import { useCallButtonSize } from "./use-call-button-size";
 
 const COLORS = CALL_BUTTON_COLORS.android;
 
-export function AndroidAnsweredView({ caller, durationText, speaker, mute, keypad, onHangUp }: AnsweredViewProps): ReactNode {
+export function AndroidAnsweredView({
+  caller,
+  durationText,
+  speaker,
+  mute,
+  keypad,
+  onHangUp,
+}: AnsweredViewProps): ReactNode {
   const pillHeight = useCallButtonSize() * 0.84;
   return (
     <AndroidCallLayout hasPanel caller={caller} status={durationText} isCompact={keypad.isOn}>
-      {keypad.isOn && <Keypad keyStyle={{ width: "92%", height: pillHeight, backgroundColor: COLORS.off.background }} />}
+      {keypad.isOn && (
+        <Keypad keyStyle={{ width: "92%", height: pillHeight, backgroundColor: COLORS.off.background }} />
+      )}
       <CallButtonRow>
         <CallButton icon="keypad" label="Keypad" {...keypad} />
         <CallButton icon="mute" label="Mute" {...mute} />

@@ -38,7 +38,10 @@ export function AndroidCallLayout({
             <CallText size={16} color={CALL_TEXT_COLORS.secondary}>
               Mobile
             </CallText>
-            <View aria-hidden style={[styles.avatar, { width: avatarSize, height: avatarSize, marginTop: spacing }]}>
+            <View
+              aria-hidden
+              style={[styles.avatar, { width: avatarSize, height: avatarSize, marginTop: spacing }]}
+            >
               <CallText size={avatarSize * 0.48} allowFontScaling={false}>
                 {getInitial(callerName)}
               </CallText>

@@ -22,7 +22,13 @@ function useToggle(): Toggle {
   return { isOn, onPress: () => setIsOn(!isOn) };
 }
 
-export function AnsweredCall({ choices, answeredAt }: { choices: CallChoices; answeredAt: number }): ReactNode {
+export function AnsweredCall({
+  choices,
+  answeredAt,
+}: {
+  choices: CallChoices;
+  answeredAt: number;
+}): ReactNode {
   const { handset, fileStore } = useServices();
   const { sendEvents } = useCallController();
   const now = useNow(REFRESH_INTERVAL_MS);

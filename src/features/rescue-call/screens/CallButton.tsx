@@ -20,7 +20,13 @@ interface CallButtonProps {
   onPress?(): void;
 }
 
-export function CallButton({ icon, label, isOn, variant = isOn ? "on" : "off", onPress }: CallButtonProps): ReactNode {
+export function CallButton({
+  icon,
+  label,
+  isOn,
+  variant = isOn ? "on" : "off",
+  onPress,
+}: CallButtonProps): ReactNode {
   const colors = CALL_BUTTON_COLORS[useServices().handset.callScreenStyle][variant];
   const size = useCallButtonSize();
   const isPlain = variant === "plain";
@@ -51,5 +57,11 @@ export function CallButtonRow({ children }: { children: ReactNode }): ReactNode 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.lg },
   button: { width: 88, flexShrink: 1, alignItems: "center", gap: SPACING.sm },
-  circle: { width: "100%", aspectRatio: 1, alignItems: "center", justifyContent: "center", borderRadius: RADII.round },
+  circle: {
+    width: "100%",
+    aspectRatio: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.round,
+  },
 });

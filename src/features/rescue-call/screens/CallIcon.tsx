@@ -19,7 +19,15 @@ const GLYPHS = {
 
 export type CallIconName = keyof typeof GLYPHS;
 
-export function CallIcon({ name, size, color }: { name: CallIconName; size: number; color: string }): ReactNode {
+export function CallIcon({
+  name,
+  size,
+  color,
+}: {
+  name: CallIconName;
+  size: number;
+  color: string;
+}): ReactNode {
   return useServices().handset.callScreenStyle === "android" ? (
     <MaterialCommunityIcons aria-hidden name={GLYPHS[name].android} size={size} color={color} />
   ) : (

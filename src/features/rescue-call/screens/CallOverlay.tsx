@@ -25,7 +25,8 @@ export function CallOverlay({ call }: { call: RescueCall }): ReactNode {
 
   function renderScreen(): ReactNode {
     if (call.state === "ringing") return <IncomingCall choices={call.choices} />;
-    if (call.state === "answered") return <AnsweredCall choices={call.choices} answeredAt={call.stateChangedAt} />;
+    if (call.state === "answered")
+      return <AnsweredCall choices={call.choices} answeredAt={call.stateChangedAt} />;
     return <NeutralScreen call={call} />;
   }
 

@@ -11,7 +11,12 @@ interface CallTextProps extends TextProps {
 }
 
 /** Centred text in the system's font. The call screens do not scroll, so it scales only a little. */
-export function CallText({ size, color = CALL_TEXT_COLORS.primary, style, ...textProps }: CallTextProps): ReactNode {
+export function CallText({
+  size,
+  color = CALL_TEXT_COLORS.primary,
+  style,
+  ...textProps
+}: CallTextProps): ReactNode {
   const fontFamily = CALL_FONT_FAMILIES[useServices().handset.callScreenStyle];
   return (
     <AppText

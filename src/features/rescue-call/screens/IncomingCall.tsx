@@ -22,5 +22,11 @@ export function IncomingCall({ choices }: { choices: CallChoices }): ReactNode {
   useEffect(() => (isAudible ? handset.startVibration() : undefined), [handset, isAudible]);
 
   const IncomingView = VIEWS[handset.callScreenStyle];
-  return <IncomingView caller={choices} onAnswer={() => sendEvents("answer")} onDecline={() => sendEvents("decline")} />;
+  return (
+    <IncomingView
+      caller={choices}
+      onAnswer={() => sendEvents("answer")}
+      onDecline={() => sendEvents("decline")}
+    />
+  );
 }

@@ -11,7 +11,14 @@ import { IosCallLayout } from "./IosCallLayout";
 import { Keypad } from "./Keypad";
 import { useCallButtonSize } from "./use-call-button-size";
 
-export function IosAnsweredView({ caller, durationText, speaker, mute, keypad, onHangUp }: AnsweredViewProps): ReactNode {
+export function IosAnsweredView({
+  caller,
+  durationText,
+  speaker,
+  mute,
+  keypad,
+  onHangUp,
+}: AnsweredViewProps): ReactNode {
   const size = useCallButtonSize();
   const endButton = <CallButton variant="end" icon="end" label="End" onPress={onHangUp} />;
 
@@ -19,7 +26,9 @@ export function IosAnsweredView({ caller, durationText, speaker, mute, keypad, o
     <IosCallLayout caller={caller} status={durationText} isCompact={keypad.isOn}>
       {keypad.isOn ? (
         <>
-          <Keypad keyStyle={{ width: size, height: size, backgroundColor: CALL_BUTTON_COLORS.ios.off.background }} />
+          <Keypad
+            keyStyle={{ width: size, height: size, backgroundColor: CALL_BUTTON_COLORS.ios.off.background }}
+          />
           <View style={styles.endRow}>
             {endButton}
             <Touchable onPress={keypad.onPress} style={[styles.hideButton, { height: size }]}>

@@ -37,7 +37,10 @@ export function IosCallLayout({ caller, status, isCompact = false, children }: C
       <View
         style={[
           styles.content,
-          { paddingTop: insets.top + height * (isCompact ? 0.02 : 0.08), paddingBottom: insets.bottom + height * 0.05 },
+          {
+            paddingTop: insets.top + height * (isCompact ? 0.02 : 0.08),
+            paddingBottom: insets.bottom + height * 0.05,
+          },
         ]}
       >
         <View style={styles.caller}>

@@ -24,6 +24,7 @@ import { CallTips } from "./CallTips";
 import { MessageSheet } from "./MessageSheet";
 import { RingTimeCard } from "./RingTimeCard";
 import { RingtoneSheet } from "./RingtoneSheet";
+import { SetupContainer } from "./SetupContainer";
 import { SoundRow } from "./SoundRow";
 
 const TEST_CALL_DELAY_MS = 5000;
@@ -58,7 +59,9 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
   }
 
   function startTestCall(): void {
-    void startCall((now) => applyCallEvent(createCall(choices, now, now + TEST_CALL_DELAY_MS), "showStandby", now));
+    void startCall((now) =>
+      applyCallEvent(createCall(choices, now, now + TEST_CALL_DELAY_MS), "showStandby", now),
+    );
   }
 
   return (
@@ -69,7 +72,11 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
           title={callerName}
           subtitle="Caller name and photo"
           icon={callerPhotoPath === null ? "person-outline" : undefined}
-          leading={callerPhotoPath !== null && <Avatar size={40} person={{ id: "", name: callerName, coverPath: callerPhotoPath }} />}
+          leading={
+            callerPhotoPath !== null && (
+              <Avatar size={40} person={{ id: "", name: callerName, coverPath: callerPhotoPath }} />
+            )
+          }
           onPress={() => setOpenSheet("caller")}
         />
         <SoundRow
@@ -90,18 +97,30 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
       />
 
       <SectionHeader title="When you answer" />
-      <SegmentedControl label="When you answer" options={MODE_OPTIONS} value={choices.mode} onChange={(mode) => updateChoices({ mode })} />
+      <SegmentedControl
+        label="When you answer"
+        options={MODE_OPTIONS}
+        value={choices.mode}
+        onChange={(mode) => updateChoices({ mode })}
+      />
       <ListCard>
         {choices.mode === "audio" ? (
           <SoundRow
             icon="mic-outline"
             title={message.title}
-            subtitle={joinDetails([formatDuration(message.durationMs), !choices.recording && "or record your own"])}
+            subtitle={joinDetails([
+              formatDuration(message.durationMs),
+              !choices.recording && "or record your own",
+            ])}
             source={message.source}
             onPress={() => setOpenSheet("message")}
           />
         ) : (
-          <ListRow icon="volume-mute-outline" title="You do the talking" subtitle="Only the call timer runs" />
+          <ListRow
+            icon="volume-mute-outline"
+            title="You do the talking"
+            subtitle="Only the call timer runs"
+          />
         )}
       </ListCard>
 

@@ -37,7 +37,8 @@ function CallerForm({ choices, onClose }: ChoiceSheetProps): ReactNode {
     defaultValues: callerSchema.parse(choices),
   });
   const [name, photoPath] = useWatch({ control, name: ["callerName", "callerPhotoPath"] });
-  const setPhotoPath = (path: string | null): void => setValue("callerPhotoPath", path, { shouldDirty: true });
+  const setPhotoPath = (path: string | null): void =>
+    setValue("callerPhotoPath", path, { shouldDirty: true });
 
   const photoImport = useMutation({
     mutationFn: () => importCallerPhoto(services),
@@ -56,7 +57,13 @@ function CallerForm({ choices, onClose }: ChoiceSheetProps): ReactNode {
   const saveCaller = handleSubmit(useSingleSubmit(useDatabaseMutation(updateCallChoices), closeSheet));
 
   return (
-    <FormSheet title="Who's calling?" hasChanges={formState.isDirty} saveLabel="Save caller" onSave={saveCaller} onClose={closeSheet}>
+    <FormSheet
+      title="Who's calling?"
+      hasChanges={formState.isDirty}
+      saveLabel="Save caller"
+      onSave={saveCaller}
+      onClose={closeSheet}
+    >
       <View style={styles.photoRow}>
         <Avatar size={64} person={{ id: "", name, coverPath: photoPath }} />
         <Button
@@ -66,7 +73,14 @@ function CallerForm({ choices, onClose }: ChoiceSheetProps): ReactNode {
           onPress={() => photoImport.mutate()}
           style={styles.photoButton}
         />
-        {photoPath !== null && <IconButton variant="filled" icon="trash-outline" label="Remove photo" onPress={() => setPhotoPath(null)} />}
+        {photoPath !== null && (
+          <IconButton
+            variant="filled"
+            icon="trash-outline"
+            label="Remove photo"
+            onPress={() => setPhotoPath(null)}
+          />
+        )}
       </View>
       <FormTextField
         control={control}

@@ -23,7 +23,11 @@ export function MessageSheet({ choices, onClose }: ChoiceSheetProps): ReactNode 
 
   if (state.status === "recording") {
     return (
-      <Sheet title="Message" onClose={onClose} footer={<Button icon="stop" label="Stop and save" onPress={stopRecording} />}>
+      <Sheet
+        title="Message"
+        onClose={onClose}
+        footer={<Button icon="stop" label="Stop and save" onPress={stopRecording} />}
+      >
         <RecordingCard startedAt={state.startedAt} />
       </Sheet>
     );

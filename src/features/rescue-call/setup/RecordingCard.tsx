@@ -14,7 +14,10 @@ export function RecordingCard({ startedAt }: { startedAt: number }): ReactNode {
   const elapsedMs = useNow(REFRESH_INTERVAL_MS) - startedAt;
   return (
     <Card title="Recording">
-      <TimeReadout value={formatDuration(elapsedMs)} detail="Speak as the caller, and leave pauses for your replies. You have two minutes." />
+      <TimeReadout
+        value={formatDuration(elapsedMs)}
+        detail="Speak as the caller, and leave pauses for your replies. You have two minutes."
+      />
       <ProgressBar fraction={elapsedMs / MAX_RECORDING_MS} />
     </Card>
   );

@@ -22,7 +22,11 @@ export function RescueCallScreen(): ReactNode {
   if (device.isTablet) {
     return (
       <SetupContainer>
-        <EmptyState icon="phone-portrait-outline" title="This one needs a phone" message="Open Fondly on your phone to schedule a call.">
+        <EmptyState
+          icon="phone-portrait-outline"
+          title="This one needs a phone"
+          message="Open Fondly on your phone to schedule a call."
+        >
           <Button label="Go back" onPress={navigateBack} />
         </EmptyState>
       </SetupContainer>

@@ -25,7 +25,12 @@ interface RingTimeCardProps {
   onChangeExactTime(exactTime: number | null): void;
 }
 
-export function RingTimeCard({ delayMinutes, exactTime, onChangeDelay, onChangeExactTime }: RingTimeCardProps): ReactNode {
+export function RingTimeCard({
+  delayMinutes,
+  exactTime,
+  onChangeDelay,
+  onChangeExactTime,
+}: RingTimeCardProps): ReactNode {
   const { uses24HourClock } = useRegionalFormats();
   const now = useNow(REFRESH_INTERVAL_MS);
   const fireAt = exactTime ?? now + delayMinutes * MINUTE_MS;
@@ -41,7 +46,10 @@ export function RingTimeCard({ delayMinutes, exactTime, onChangeDelay, onChangeE
       {exactTime === null ? (
         <TimeReadout value={`${delayMinutes} min`} detail={`at ${timeText}`} />
       ) : (
-        <TimeReadout value={timeText} detail={formatRelativeDay(getDeviceDay(exactTime), getDeviceDay(now), "long")} />
+        <TimeReadout
+          value={timeText}
+          detail={formatRelativeDay(getDeviceDay(exactTime), getDeviceDay(now), "long")}
+        />
       )}
       <View role="radiogroup" aria-label="Minutes until the call" style={styles.options}>
         {DELAY_OPTIONS_MINUTES.map((minutes) => (
@@ -53,7 +61,12 @@ export function RingTimeCard({ delayMinutes, exactTime, onChangeDelay, onChangeE
             onPress={() => selectDelay(minutes)}
           />
         ))}
-        <Chip role="radio" label="Set time" isSelected={exactTime !== null} onPress={() => onChangeExactTime(startOfMinute(fireAt).getTime())} />
+        <Chip
+          role="radio"
+          label="Set time"
+          isSelected={exactTime !== null}
+          onPress={() => onChangeExactTime(startOfMinute(fireAt).getTime())}
+        />
       </View>
       {exactTime !== null && (
         <DateTimeField

@@ -29,7 +29,7 @@ export function ScheduledCall({ call }: { call: RescueCall }): ReactNode {
   return (
     <SetupContainer
       footer={
-          <Button icon="moon-outline" label="Open standby screen" onPress={() => sendEvents("showStandby")} />
+        <Button icon="moon-outline" label="Open standby screen" onPress={() => sendEvents("showStandby")} />
       }
     >
       <Card style={styles.card}>
@@ -37,10 +37,17 @@ export function ScheduledCall({ call }: { call: RescueCall }): ReactNode {
           {call.choices.callerName} calls in
         </AppText>
         <TimeReadout
-          value={remainingMs < DAY_MS ? formatCallDuration(remainingMs) : formatDistanceStrict(call.fireAt, now)}
+          value={
+            remainingMs < DAY_MS ? formatCallDuration(remainingMs) : formatDistanceStrict(call.fireAt, now)
+          }
           detail={formatFireTime(call.fireAt, now, uses24HourClock)}
         />
-        <Button variant="destructive" label="Cancel call" onPress={() => sendEvents("cancel")} style={styles.cancelButton} />
+        <Button
+          variant="destructive"
+          label="Cancel call"
+          onPress={() => sendEvents("cancel")}
+          style={styles.cancelButton}
+        />
       </Card>
       <NotificationNotice kind="call" isScheduled />
       <CallTips />

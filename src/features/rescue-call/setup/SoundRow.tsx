@@ -24,7 +24,11 @@ export function SoundRow({ source, ...rowProps }: SoundRowProps): ReactNode {
       <View style={styles.details}>
         <ListRow trailing={null} {...rowProps} />
       </View>
-      <Touchable aria-label={`${isPlaying ? "Stop" : "Play"} ${rowProps.title}`} onPress={() => setIsPlaying(!isPlaying)} style={styles.previewButton}>
+      <Touchable
+        aria-label={`${isPlaying ? "Stop" : "Play"} ${rowProps.title}`}
+        onPress={() => setIsPlaying(!isPlaying)}
+        style={styles.previewButton}
+      >
         <Icon name={isPlaying ? "stop-circle" : "play-circle"} size={32} />
       </Touchable>
     </View>
@@ -37,7 +41,13 @@ export function SoundOption({ isSelected, ...rowProps }: SoundRowProps & { isSel
     <SoundRow
       role="radio"
       aria-checked={isSelected}
-      leading={<Icon name={isSelected ? "checkmark-circle" : "ellipse-outline"} size={24} color={isSelected ? "textPrimary" : "textSecondary"} />}
+      leading={
+        <Icon
+          name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+          size={24}
+          color={isSelected ? "textPrimary" : "textSecondary"}
+        />
+      }
       {...rowProps}
     />
   );

@@ -44,6 +44,7 @@ export async function deleteUnusedCallFiles(database: Database, fileStore: FileS
   const { callerPhotoPath, recording } = await readSetting(database, CALL_CHOICES_SETTING);
   for (const { name } of await fileStore.listDirectory(fileStore.getDocumentUri(CALL_FILE_DIRECTORY))) {
     const path = `${CALL_FILE_DIRECTORY}/${name}`;
-    if (path !== callerPhotoPath && path !== recording?.path) await fileStore.deleteFile(fileStore.getDocumentUri(path));
+    if (path !== callerPhotoPath && path !== recording?.path)
+      await fileStore.deleteFile(fileStore.getDocumentUri(path));
   }
 }

@@ -8,7 +8,8 @@ import { saveRecording } from "./call-files";
 
 export const MAX_RECORDING_MS = 2 * MINUTE_MS;
 
-type RecorderState = { status: "idle" | "starting" | "denied" | "failed" } | { status: "recording"; startedAt: number };
+type RecorderState =
+  { status: "idle" | "starting" | "denied" | "failed" } | { status: "recording"; startedAt: number };
 
 interface MessageRecorder {
   state: RecorderState;
