@@ -13,7 +13,10 @@ const DEMO_REMINDERS = [
   { title: "Return her umbrella", profileName: "Noor", dayOffset: -8, hour: 18, done: true },
 ];
 
-export async function addDemoReminders(transaction: Transaction, profileIdsByName: ReadonlyMap<string, string>): Promise<void> {
+export async function addDemoReminders(
+  transaction: Transaction,
+  profileIdsByName: ReadonlyMap<string, string>,
+): Promise<void> {
   for (const { title, profileName, dayOffset, hour, done } of DEMO_REMINDERS) {
     await insertRecord(transaction, "reminders", {
       profileId: profileIdsByName.get(profileName) ?? null,

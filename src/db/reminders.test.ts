@@ -17,7 +17,9 @@ async function openEditor(overrides: Partial<ReminderFields> = {}) {
   const { title, fireAt, profileId, dateId } = initial;
 
   async function saveEditor(edits: Partial<ReminderFormValues>) {
-    await database.runTransaction((transaction) => editReminder(transaction, initial, { title, fireAt, profileId, dateId, ...edits }));
+    await database.runTransaction((transaction) =>
+      editReminder(transaction, initial, { title, fireAt, profileId, dateId, ...edits }),
+    );
     return findRecord(database, "reminders", id);
   }
   return { database, id, saveEditor };
@@ -35,7 +37,9 @@ describe("editReminder", () => {
 
   it("keeps a time that changed while the editor was open", async () => {
     const { database, id, saveEditor } = await openEditor();
-    await database.runTransaction((transaction) => updateRecord(transaction, "reminders", id, { fireAt: NEW_TIME }));
+    await database.runTransaction((transaction) =>
+      updateRecord(transaction, "reminders", id, { fireAt: NEW_TIME }),
+    );
 
     expect(await saveEditor({ title: "Tulips" })).toMatchObject({ title: "Tulips", fireAt: NEW_TIME });
   });
@@ -69,5 +73,7 @@ it("offers a profile's planned dates and the date that is already linked", async
   const plannedId = await addDateEntry(database, profileId, { status: "planned", startAt: NEW_TIME });
   await addDateEntry(database, profileId);
 
-  expect(await readReminderLinks(database, profileId, linkedId)).toMatchObject({ dates: [{ id: linkedId }, { id: plannedId }] });
+  expect(await readReminderLinks(database, profileId, linkedId)).toMatchObject({
+    dates: [{ id: linkedId }, { id: plannedId }],
+  });
 });

@@ -62,7 +62,11 @@ export async function createReminder(transaction: Transaction, values: ReminderF
  * Writes the differences between `initial` and `values`. A new time reopens a done reminder, and a new time or date
  * stops it from following its date.
  */
-export async function editReminder(transaction: Transaction, initial: Reminder, values: ReminderFormValues): Promise<void> {
+export async function editReminder(
+  transaction: Transaction,
+  initial: Reminder,
+  values: ReminderFormValues,
+): Promise<void> {
   const changes = getChangedFields<ReminderFormValues>(initial, values);
   const isMoved = changes.fireAt !== undefined;
   // Saving is the newer action when another device deleted the reminder meanwhile.

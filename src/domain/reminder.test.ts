@@ -1,7 +1,13 @@
 import { TEST_START_TIME as NOW } from "@test/fakes/clock";
 
 import { DAY_MS } from "./local-time";
-import { createReminderFormSchema, formatFireTime, groupReminders, PAST_TIME_MESSAGE, selectDueReminders } from "./reminder";
+import {
+  createReminderFormSchema,
+  formatFireTime,
+  groupReminders,
+  PAST_TIME_MESSAGE,
+  selectDueReminders,
+} from "./reminder";
 import { listSuggestedTimes } from "./reminder-times";
 
 function buildItem(dayOffset: number, done = false) {
@@ -42,7 +48,11 @@ it("keeps tomorrow's reminder among the due ones when many are long overdue", ()
 
 it.each([
   ["at noon", NOW, ["Today, 1:00 PM", "Today, 7:00 PM", "Tomorrow, 9:00 AM", "Fri, Jan 15, 9:00 AM"]],
-  ["on the evening before daylight saving time", new Date(2027, 2, 13, 21).getTime(), ["Today, 10:00 PM", "Tomorrow, 9:00 AM", "Sat, Mar 20, 9:00 AM"]],
+  [
+    "on the evening before daylight saving time",
+    new Date(2027, 2, 13, 21).getTime(),
+    ["Today, 10:00 PM", "Tomorrow, 9:00 AM", "Sat, Mar 20, 9:00 AM"],
+  ],
 ])("suggests future wall-clock times %s", (_name, now, expected) => {
   expect(listSuggestedTimes(now).map(({ fireAt }) => formatFireTime(fireAt, now, false))).toEqual(expected);
 });

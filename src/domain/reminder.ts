@@ -89,6 +89,9 @@ export interface ReminderGroup {
 /** Returns the groups that are not empty, and keeps the order of `reminders` within each. */
 export function groupReminders(reminders: ReminderListItem[], now: number): ReminderGroup[] {
   return (["overdue", "upcoming", "done"] as const)
-    .map((status) => ({ status, reminders: reminders.filter((reminder) => getReminderStatus(reminder, now) === status) }))
+    .map((status) => ({
+      status,
+      reminders: reminders.filter((reminder) => getReminderStatus(reminder, now) === status),
+    }))
     .filter((group) => group.reminders.length > 0);
 }

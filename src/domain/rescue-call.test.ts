@@ -31,7 +31,11 @@ describe("applyCallEvent", () => {
     ["answered", "hangUp", "ended"],
     ["answered", "launch", "ended"],
   ] as const)("moves a due %s call on %s to %s, and covers the journal", (state, event, expectedState) => {
-    expect(applyCallEvent(buildCall(state), event, FIRE_AT)).toMatchObject({ state: expectedState, isScreenShown: true, isMissed: false });
+    expect(applyCallEvent(buildCall(state), event, FIRE_AT)).toMatchObject({
+      state: expectedState,
+      isScreenShown: true,
+      isMissed: false,
+    });
   });
 
   it.each([true, false])("cancels a scheduled call and leaves isScreenShown %s", (isScreenShown) => {
@@ -53,17 +57,27 @@ describe("applyCallEvent", () => {
   });
 
   it.each(["scheduled", "ringing"] as const)("ends a %s call as missed after the ring timeout", (state) => {
-    expect(applyCallEvent(buildCall(state), "tick", TIMEOUT_AT)).toMatchObject({ state: "ended", isMissed: true, isScreenShown: true });
+    expect(applyCallEvent(buildCall(state), "tick", TIMEOUT_AT)).toMatchObject({
+      state: "ended",
+      isMissed: true,
+      isScreenShown: true,
+    });
   });
 
   it("rings a missed call for a full timeout when its late notification is tapped", () => {
     const now = TIMEOUT_AT + 600_000;
 
-    expect(applyCallEvent(buildCall("ended", { isMissed: true }), "open", now)).toMatchObject({ state: "ringing", fireAt: now });
+    expect(applyCallEvent(buildCall("ended", { isMissed: true }), "open", now)).toMatchObject({
+      state: "ringing",
+      fireAt: now,
+    });
   });
 
   it("opens the neutral screen when a declined call's notification is tapped", () => {
-    expect(applyCallEvent(buildCall("ended"), "open", FIRE_AT)).toMatchObject({ state: "ended", isScreenShown: true });
+    expect(applyCallEvent(buildCall("ended"), "open", FIRE_AT)).toMatchObject({
+      state: "ended",
+      isScreenShown: true,
+    });
   });
 
   it.each([
@@ -86,7 +100,15 @@ describe("applyCallEvent", () => {
   });
 
   it("never uncovers the journal of a running app without showJournal", () => {
-    const event = fc.constantFrom<CallEvent>("tick", "open", "answer", "decline", "hangUp", "cancel", "showStandby");
+    const event = fc.constantFrom<CallEvent>(
+      "tick",
+      "open",
+      "answer",
+      "decline",
+      "hangUp",
+      "cancel",
+      "showStandby",
+    );
     fc.assert(
       fc.property(fc.array(fc.tuple(event, fc.nat(2 * NEUTRAL_SCREEN_TIMEOUT_MS))), (steps) => {
         let call = buildCall("scheduled", { isScreenShown: true });
@@ -101,7 +123,8 @@ describe("applyCallEvent", () => {
 });
 
 describe("planCallNotifications", () => {
-  const getOffsets = (call: RescueCall, now: number) => planCallNotifications(call, now).map(({ fireAt }) => fireAt - FIRE_AT);
+  const getOffsets = (call: RescueCall, now: number) =>
+    planCallNotifications(call, now).map(({ fireAt }) => fireAt - FIRE_AT);
 
   it("repeats a scheduled call at intervals longer than a ringtone", () => {
     expect(getOffsets(buildCall("scheduled"), 0)).toEqual([0, 22_000, 44_000, 66_000]);

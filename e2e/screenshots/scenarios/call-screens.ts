@@ -36,9 +36,8 @@ export const runScenario: Scenario = async (app, captureScreen) => {
 
   await app.tapButton(/Caller name and photo$/);
   await app.fillField("Caller name", LONGEST_NAME);
-  const fileChooser = app.page.waitForEvent("filechooser");
+  await app.selectPreviewOption("Photo picker", "portraits");
   await app.tapButton("Add a photo");
-  await (await fileChooser).setFiles("dev/demo/portraits/elena-1.jpg");
   await app.findByRole("button", "Remove photo").waitFor();
   await captureScreen("caller-photo");
   await app.tapButton("Save caller");

@@ -8,7 +8,11 @@ import { createThemedStyles } from "@/theme/theme-context";
 
 import { ReminderRow } from "./ReminderRow";
 
-const GROUP_TITLES: Record<ReminderStatus, string> = { overdue: "Overdue", upcoming: "Upcoming", done: "Done" };
+const GROUP_TITLES: Record<ReminderStatus, string> = {
+  overdue: "Overdue",
+  upcoming: "Upcoming",
+  done: "Done",
+};
 
 interface ReminderCellProps {
   group: ReminderGroup;
@@ -45,5 +49,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   firstSlice: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastSlice: { borderBottomWidth: 1, borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  lastSlice: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
 }));

@@ -22,7 +22,12 @@ interface ReminderRowProps {
 }
 
 /** A row of a `ListCard`: the circle toggles done, and the text opens the editor. */
-export function ReminderRow({ reminder, now, isProfileNameShown = true, hasDivider = true }: ReminderRowProps): ReactNode {
+export function ReminderRow({
+  reminder,
+  now,
+  isProfileNameShown = true,
+  hasDivider = true,
+}: ReminderRowProps): ReactNode {
   const styles = useStyles();
   const { uses24HourClock } = useRegionalFormats();
   // The id is an input, because a recycled row can show another reminder by the time Undo is pressed.

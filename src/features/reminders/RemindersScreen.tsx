@@ -28,7 +28,10 @@ export function RemindersScreen(): ReactNode {
   const query = useRemindersQuery();
   const openCount = query.data?.filter(({ done }) => !done).length ?? 0;
   const cells = useMemo(
-    () => groupReminders(query.data ?? [], now).flatMap((group) => group.reminders.map((reminder) => ({ group, reminder }))),
+    () =>
+      groupReminders(query.data ?? [], now).flatMap((group) =>
+        group.reminders.map((reminder) => ({ group, reminder })),
+      ),
     [now, query.data],
   );
 
@@ -36,7 +39,11 @@ export function RemindersScreen(): ReactNode {
     <ScreenContainer
       isScrollable={false}
       header={
-        <ScreenHeader navigation="back" overline={openCount > 0 ? `${openCount} to do` : "Little nudges"} title="Reminders">
+        <ScreenHeader
+          navigation="back"
+          overline={openCount > 0 ? `${openCount} to do` : "Little nudges"}
+          title="Reminders"
+        >
           <IconButton variant="primary" icon="add" label="New reminder" onPress={addReminder} />
         </ScreenHeader>
       }

@@ -26,7 +26,8 @@ async function createFixture() {
   };
 }
 
-const createDayTitles = (firstDay: number, count: number) => Array.from({ length: count }, (_, index) => `Day ${firstDay + index}`);
+const createDayTitles = (firstDay: number, count: number) =>
+  Array.from({ length: count }, (_, index) => `Day ${firstDay + index}`);
 
 describe("with 100 future reminders", () => {
   async function createFullFixture() {
@@ -78,17 +79,23 @@ describe("with one scheduled reminder", () => {
     return { ...fixture, id, profileId, writeAndReconcile };
   }
 
-  it.each([{ title: "Tulips" }, { fireAt: TEST_START_TIME + MINUTE_MS }])("follows the edit %j", async (changes) => {
-    const { id, notifier, writeAndReconcile } = await createScheduledFixture();
+  it.each([{ title: "Tulips" }, { fireAt: TEST_START_TIME + MINUTE_MS }])(
+    "follows the edit %j",
+    async (changes) => {
+      const { id, notifier, writeAndReconcile } = await createScheduledFixture();
 
-    await writeAndReconcile((transaction) => updateRecord(transaction, "reminders", id, changes));
+      await writeAndReconcile((transaction) => updateRecord(transaction, "reminders", id, changes));
 
-    expect(notifier.listPending()).toMatchObject([changes]);
-  });
+      expect(notifier.listPending()).toMatchObject([changes]);
+    },
+  );
 
   it.each([
     ["it is done", (transaction, { id }) => updateRecord(transaction, "reminders", id, { done: true })],
-    ["it moves into the past", (transaction, { id }) => updateRecord(transaction, "reminders", id, { fireAt: 0 })],
+    [
+      "it moves into the past",
+      (transaction, { id }) => updateRecord(transaction, "reminders", id, { fireAt: 0 }),
+    ],
     ["it is deleted", (transaction, { id }) => deleteRecord(transaction, "reminders", id)],
     ["its profile is deleted", (transaction, { profileId }) => deleteProfile(transaction, profileId)],
   ])("cancels the notification when %s", async (_name, write) => {
@@ -102,7 +109,9 @@ describe("with one scheduled reminder", () => {
   it("replaces the title with a neutral line when the app lock is turned on", async () => {
     const { listPendingTitles, writeAndReconcile } = await createScheduledFixture();
 
-    await writeAndReconcile((transaction) => writeSetting(transaction, APP_LOCK_SETTING, { ...APP_LOCK_SETTING.defaultValue, isEnabled: true }));
+    await writeAndReconcile((transaction) =>
+      writeSetting(transaction, APP_LOCK_SETTING, { ...APP_LOCK_SETTING.defaultValue, isEnabled: true }),
+    );
 
     expect(listPendingTitles()).toEqual(["You have a reminder"]);
   });

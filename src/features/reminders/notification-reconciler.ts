@@ -59,11 +59,17 @@ export function createNotificationReconciler(
     for (const id of scheduledVersions.keys()) if (!existingIds.has(id)) scheduledVersions.delete(id);
 
     // A notification that is due stays as it is: it is either delivered, or pending on an inexact alarm.
-    const results = await Promise.allSettled([...existingIds].filter((id) => !expectedIds.has(id)).map(cancelNotification));
+    const results = await Promise.allSettled(
+      [...existingIds].filter((id) => !expectedIds.has(id)).map(cancelNotification),
+    );
     if ((await notifier.getPermission()) === "granted") {
       const isExact = await notifier.canScheduleExactly();
       const upcoming = expected.filter(({ fireAt }) => fireAt >= clock.now() + MIN_LEAD_MS);
-      results.push(...(await Promise.allSettled(upcoming.map((notification) => scheduleIfChanged(notification, isExact)))));
+      results.push(
+        ...(await Promise.allSettled(
+          upcoming.map((notification) => scheduleIfChanged(notification, isExact)),
+        )),
+      );
     }
 
     const failure = results.find((result) => result.status === "rejected");

@@ -24,11 +24,21 @@ export function EditReminderScreen(): ReactNode {
 
   if (initialReminder) return <ReminderEditor initialReminder={initialReminder} />;
   return (
-    <ScreenContainer header={<ScreenHeader navigation="close" overline="Little nudges" title="Edit reminder" />}>
+    <ScreenContainer
+      header={<ScreenHeader navigation="close" overline="Little nudges" title="Edit reminder" />}
+    >
       <QueryContent query={query}>
         {() => (
-          <EmptyState icon="notifications-outline" title="This reminder isn't here" message="It may have been deleted on another device.">
-            <Button variant="secondary" label="See all reminders" onPress={() => router.dismissTo("/reminders")} />
+          <EmptyState
+            icon="notifications-outline"
+            title="This reminder isn't here"
+            message="It may have been deleted on another device."
+          >
+            <Button
+              variant="secondary"
+              label="See all reminders"
+              onPress={() => router.dismissTo("/reminders")}
+            />
           </EmptyState>
         )}
       </QueryContent>
@@ -37,6 +47,8 @@ export function EditReminderScreen(): ReactNode {
 }
 
 function ReminderEditor({ initialReminder }: { initialReminder: Reminder }): ReactNode {
-  const mutation = useDatabaseMutation((transaction, values: ReminderFormValues) => editReminder(transaction, initialReminder, values));
+  const mutation = useDatabaseMutation((transaction, values: ReminderFormValues) =>
+    editReminder(transaction, initialReminder, values),
+  );
   return <ReminderForm storedReminder={initialReminder} mutation={mutation} />;
 }

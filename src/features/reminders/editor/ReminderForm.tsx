@@ -59,8 +59,16 @@ export function ReminderForm({ storedReminder, prefilledProfileId, mutation }: R
 
   return (
     <ScreenContainer
-      header={<ScreenHeader navigation="close" overline="Little nudges" title={storedReminder ? "Edit reminder" : "New reminder"} />}
-      footer={<Button label="Save reminder" isLoading={mutation.isPending} onPress={handleSubmit(saveReminder)} />}
+      header={
+        <ScreenHeader
+          navigation="close"
+          overline="Little nudges"
+          title={storedReminder ? "Edit reminder" : "New reminder"}
+        />
+      }
+      footer={
+        <Button label="Save reminder" isLoading={mutation.isPending} onPress={handleSubmit(saveReminder)} />
+      }
     >
       <Card title="Remind me to">
         <FormTextField
@@ -85,19 +93,33 @@ export function ReminderForm({ storedReminder, prefilledProfileId, mutation }: R
             />
             <ChipGroup>
               {listSuggestedTimes(openedAt).map(({ label, fireAt }) => (
-                <Chip key={label} role="radio" label={label} isSelected={fireAt === field.value} onPress={() => field.onChange(fireAt)} />
+                <Chip
+                  key={label}
+                  role="radio"
+                  label={label}
+                  isSelected={fireAt === field.value}
+                  onPress={() => field.onChange(fireAt)}
+                />
               ))}
             </ChipGroup>
           </Card>
         )}
       />
       {storedReminder && storedReminder.leadMinutes !== null && (
-        <Notice icon="link-outline" message="This reminder moves with its date, unless you give it another time here." />
+        <Notice
+          icon="link-outline"
+          message="This reminder moves with its date, unless you give it another time here."
+        />
       )}
       <ReminderLinkFields control={control} />
       <NotificationNotice kind="reminder" isScheduled={false} />
       {storedReminder && (
-        <Button variant="destructive" icon="trash-outline" label="Delete reminder" onPress={() => deleteReminder(storedReminder.id)} />
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label="Delete reminder"
+          onPress={() => deleteReminder(storedReminder.id)}
+        />
       )}
     </ScreenContainer>
   );

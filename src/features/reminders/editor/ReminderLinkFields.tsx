@@ -20,7 +20,11 @@ import { useToday } from "@/services/use-today";
 import { SPACING } from "@/theme/layout";
 
 /** Chooses the reminder's optional profile, and then optionally one of that profile's planned dates. */
-export function ReminderLinkFields({ control }: { control: Control<ReminderFormValues, unknown, ReminderFormValues> }): ReactNode {
+export function ReminderLinkFields({
+  control,
+}: {
+  control: Control<ReminderFormValues, unknown, ReminderFormValues>;
+}): ReactNode {
   const { uses24HourClock } = useRegionalFormats();
   const today = useToday();
   const { field: profileField, formState } = useController({ control, name: "profileId" });
@@ -38,7 +42,10 @@ export function ReminderLinkFields({ control }: { control: Control<ReminderFormV
   }
 
   function describeDate({ start, placeName }: DateSummary): string {
-    return joinDetails([`${formatStartDay(start, today, "medium")}, ${formatTime(start, uses24HourClock)}`, placeName]);
+    return joinDetails([
+      `${formatStartDay(start, today, "medium")}, ${formatTime(start, uses24HourClock)}`,
+      placeName,
+    ]);
   }
 
   return (
@@ -54,12 +61,20 @@ export function ReminderLinkFields({ control }: { control: Control<ReminderFormV
                 <AppText variant="subheading" style={styles.name}>
                   {links.person.name}
                 </AppText>
-                <IconButton variant="filled" icon="close" label={`Remove ${links.person.name}`} onPress={() => selectProfile(null)} />
+                <IconButton
+                  variant="filled"
+                  icon="close"
+                  label={`Remove ${links.person.name}`}
+                  onPress={() => selectProfile(null)}
+                />
               </View>
               {links.dates.length > 0 && (
                 <SelectField
                   label="For a date"
-                  options={[{ value: null, label: "No date" }, ...links.dates.map((date) => ({ value: date.id, label: describeDate(date) }))]}
+                  options={[
+                    { value: null, label: "No date" },
+                    ...links.dates.map((date) => ({ value: date.id, label: describeDate(date) })),
+                  ]}
                   value={dateField.value}
                   onChange={dateField.onChange}
                 />
