@@ -31,7 +31,13 @@ function createResponse(data: object, actionIdentifier = "expo.modules.notificat
 beforeEach(() => jest.resetAllMocks());
 
 it("schedules a reminder with its title only", async () => {
-  await createNotifier().schedule({ kind: "reminder", id: "id", title: "Flowers", fireAt: 5000, reminderId: "r" });
+  await createNotifier().schedule({
+    kind: "reminder",
+    id: "id",
+    title: "Flowers",
+    fireAt: 5000,
+    reminderId: "r",
+  });
 
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: "id",
@@ -41,11 +47,18 @@ it("schedules a reminder with its title only", async () => {
 });
 
 describe("a call", () => {
-  beforeEach(() => createNotifier().schedule({ kind: "call", id: "id", title: "Mom", fireAt: 5000, ringtone: "chimes" }));
+  beforeEach(() =>
+    createNotifier().schedule({ kind: "call", id: "id", title: "Mom", fireAt: 5000, ringtone: "chimes" }),
+  );
 
   it("is time-sensitive, with its ringtone", () => {
     expect(library.scheduleNotificationAsync.mock.calls[0][0]).toMatchObject({
-      content: { title: "Mom", body: "Incoming call", sound: "ring_chimes.wav", interruptionLevel: "timeSensitive" },
+      content: {
+        title: "Mom",
+        body: "Incoming call",
+        sound: "ring_chimes.wav",
+        interruptionLevel: "timeSensitive",
+      },
       trigger: { channelId: "call_chimes_v1" },
     });
   });
@@ -64,7 +77,10 @@ it.each([
   createNotifier();
   const [{ handleNotification }] = library.setNotificationHandler.mock.calls[0];
 
-  expect(await handleNotification(createResponse({ kind }).notification)).toMatchObject({ shouldShowBanner: isShown, shouldPlaySound: isShown });
+  expect(await handleNotification(createResponse({ kind }).notification)).toMatchObject({
+    shouldShowBanner: isShown,
+    shouldPlaySound: isShown,
+  });
 });
 
 it("reports the launch tap once when both the getter and the listener deliver it", () => {

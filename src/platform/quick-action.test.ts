@@ -2,7 +2,11 @@ import { addListener, setItems } from "expo-quick-actions";
 
 import { createQuickAction } from "./quick-action";
 
-jest.mock("expo-quick-actions", () => ({ initial: { id: "rescue-call" }, addListener: jest.fn(), setItems: jest.fn() }));
+jest.mock("expo-quick-actions", () => ({
+  initial: { id: "rescue-call" },
+  addListener: jest.fn(),
+  setItems: jest.fn(),
+}));
 
 it("reports the action that launched the app to the first listener only", () => {
   const quickAction = createQuickAction();

@@ -3,7 +3,13 @@ import { Platform } from "react-native";
 
 import { voiceRecorder } from "./voice-recorder";
 
-const mockRecorder = { uri: "file:///recording.m4a", prepareToRecordAsync: jest.fn(), record: jest.fn(), stop: jest.fn(), release: jest.fn() };
+const mockRecorder = {
+  uri: "file:///recording.m4a",
+  prepareToRecordAsync: jest.fn(),
+  record: jest.fn(),
+  stop: jest.fn(),
+  release: jest.fn(),
+};
 
 jest.mock("expo-audio", () => ({
   ...jest.requireActual("expo-audio/build/RecordingConstants"),
@@ -11,7 +17,8 @@ jest.mock("expo-audio", () => ({
   AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
 }));
 
-const listRecordingFlags = () => jest.mocked(setAudioModeAsync).mock.calls.map(([mode]) => mode.allowsRecording);
+const listRecordingFlags = () =>
+  jest.mocked(setAudioModeAsync).mock.calls.map(([mode]) => mode.allowsRecording);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -19,7 +26,10 @@ it("records AAC with its platform's options", async () => {
   await voiceRecorder.startRecording();
 
   expect(AudioModule.AudioRecorder).toHaveBeenCalledWith(
-    expect.objectContaining({ extension: ".m4a", outputFormat: Platform.OS === "android" ? "mpeg4" : "aac " }),
+    expect.objectContaining({
+      extension: ".m4a",
+      outputFormat: Platform.OS === "android" ? "mpeg4" : "aac ",
+    }),
   );
   expect(mockRecorder.record).toHaveBeenCalled();
 });

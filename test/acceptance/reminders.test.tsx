@@ -7,7 +7,16 @@ import { DAY_MS, MINUTE_MS } from "@/domain/local-time";
 import { signInTestDevices, syncTestDevices } from "../factories/account";
 import { addDateEntry, addProfile, addReminder } from "../factories/journal";
 import { TEST_START_TIME } from "../fakes/clock";
-import { advanceTime, createTestDevice, fillField, pickDateTime, pressButton, pressElement, renderApp, runExternalEvent } from "../render-app";
+import {
+  advanceTime,
+  createTestDevice,
+  fillField,
+  pickDateTime,
+  pressButton,
+  pressElement,
+  renderApp,
+  runExternalEvent,
+} from "../render-app";
 
 it("delivers a reminder set for two minutes ahead, and opens the profile on a tap", async () => {
   const device = await createTestDevice();
@@ -35,7 +44,9 @@ describe("a notification tapped while the app is not running", () => {
     await addReminder(device.database, { profileId, fireAt: TEST_START_TIME + MINUTE_MS });
     await renderApp(device);
     cleanup();
-    await device.database.runTransaction((transaction) => writeSetting(transaction, APP_LOCK_SETTING, { isEnabled: isAppLockEnabled, timeoutMs: 0 }));
+    await device.database.runTransaction((transaction) =>
+      writeSetting(transaction, APP_LOCK_SETTING, { isEnabled: isAppLockEnabled, timeoutMs: 0 }),
+    );
     await advanceTime(MINUTE_MS);
     device.services.notifier.tapDelivered();
     return { device, profileId };
@@ -85,7 +96,10 @@ it("refuses a time in the past at its field", async () => {
 it("links a reminder to one of the profile's planned dates", async () => {
   const device = await createTestDevice();
   const profileId = await addProfile(device.database);
-  const dateId = await addDateEntry(device.database, profileId, { status: "planned", startAt: TEST_START_TIME + DAY_MS });
+  const dateId = await addDateEntry(device.database, profileId, {
+    status: "planned",
+    startAt: TEST_START_TIME + DAY_MS,
+  });
   await renderApp(device, `/reminders/new?profileId=${profileId}`);
 
   await fillField("Title", "Book a table");
@@ -93,7 +107,9 @@ it("links a reminder to one of the profile's planned dates", async () => {
   await pressElement("radio", "Tomorrow, 12:00 PM");
   await pressButton("Save reminder");
 
-  expect(await device.database.selectRows("SELECT profileId, dateId FROM reminders")).toEqual([{ profileId, dateId }]);
+  expect(await device.database.selectRows("SELECT profileId, dateId FROM reminders")).toEqual([
+    { profileId, dateId },
+  ]);
 });
 
 describe("with notifications denied", () => {

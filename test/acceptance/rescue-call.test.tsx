@@ -4,7 +4,14 @@ import { MINUTE_MS } from "@/domain/local-time";
 
 import { signInTestDevices } from "../factories/account";
 import { addProfile } from "../factories/journal";
-import { advanceTime, createTestDevice, pressButton, pressElement, renderApp, runExternalEvent } from "../render-app";
+import {
+  advanceTime,
+  createTestDevice,
+  pressButton,
+  pressElement,
+  renderApp,
+  runExternalEvent,
+} from "../render-app";
 
 it("rings a locked phone after one minute, and plays the message when answered", async () => {
   const device = await createTestDevice();

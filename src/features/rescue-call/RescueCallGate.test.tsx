@@ -8,7 +8,16 @@ import { MINUTE_MS } from "@/domain/local-time";
 import { RING_TIMEOUT_MS } from "@/domain/rescue-call";
 import { addProfile } from "@test/factories/journal";
 import { addScheduledCall } from "@test/factories/rescue-call";
-import { advanceTime, createTestDevice, fillField, pressButton, pressElement, renderApp, runExternalEvent, type TestDevice } from "@test/render-app";
+import {
+  advanceTime,
+  createTestDevice,
+  fillField,
+  pressButton,
+  pressElement,
+  renderApp,
+  runExternalEvent,
+  type TestDevice,
+} from "@test/render-app";
 
 async function launchWithScheduledCall(choices: Partial<CallChoices> = {}, url = "/") {
   const device = await createTestDevice();
@@ -111,7 +120,11 @@ describe("in the foreground", () => {
   it("does not ring after the stored call is erased", async () => {
     const { database, services } = await launchWithScheduledCall();
 
-    await runExternalEvent(() => database.runTransaction((transaction) => transaction.writeRows("device_settings", "DELETE FROM device_settings")));
+    await runExternalEvent(() =>
+      database.runTransaction((transaction) =>
+        transaction.writeRows("device_settings", "DELETE FROM device_settings"),
+      ),
+    );
     await advanceTime(MINUTE_MS);
 
     expect(services.audio.playedSounds).toEqual([]);
@@ -147,7 +160,11 @@ describe("the neutral screen", () => {
 
 describe("with the app lock on", () => {
   function enableAppLock({ database }: TestDevice) {
-    return runExternalEvent(() => database.runTransaction((transaction) => writeSetting(transaction, APP_LOCK_SETTING, { isEnabled: true, timeoutMs: 0 })));
+    return runExternalEvent(() =>
+      database.runTransaction((transaction) =>
+        writeSetting(transaction, APP_LOCK_SETTING, { isEnabled: true, timeoutMs: 0 }),
+      ),
+    );
   }
 
   it.each([
@@ -156,23 +173,26 @@ describe("with the app lock on", () => {
     ["the notification's Decline button", ({ notifier }) => notifier.tapDelivered("decline"), "Call ended"],
     ["the quick action", ({ quickAction }) => quickAction.select(), "12:06 PM"],
     ["the app's icon while the call rings", () => undefined, "Accept"],
-  ])("mounts no journal and shows no prompt on a cold start from %s", async (_name, launchApp, expectedText) => {
-    const device = await launchWithScheduledCall();
-    cleanup();
-    await enableAppLock(device);
-    await advanceTime(MINUTE_MS);
-    const authenticateOwner = jest.spyOn(device.services.authenticator, "authenticateOwner");
-    const protectAppSwitcher = jest.spyOn(device.services.screenPrivacy, "protectAppSwitcher").mockClear();
+  ])(
+    "mounts no journal and shows no prompt on a cold start from %s",
+    async (_name, launchApp, expectedText) => {
+      const device = await launchWithScheduledCall();
+      cleanup();
+      await enableAppLock(device);
+      await advanceTime(MINUTE_MS);
+      const authenticateOwner = jest.spyOn(device.services.authenticator, "authenticateOwner");
+      const protectAppSwitcher = jest.spyOn(device.services.screenPrivacy, "protectAppSwitcher").mockClear();
 
-    launchApp(device.services);
-    await renderApp(device);
+      launchApp(device.services);
+      await renderApp(device);
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    expect(screen.queryByText("Maya", { includeHiddenElements: true })).toBeNull();
-    // The lock's gate calls this when it mounts, even for one frame.
-    expect(protectAppSwitcher).not.toHaveBeenCalled();
-    expect(authenticateOwner).not.toHaveBeenCalled();
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      expect(screen.queryByText("Maya", { includeHiddenElements: true })).toBeNull();
+      // The lock's gate calls this when it mounts, even for one frame.
+      expect(protectAppSwitcher).not.toHaveBeenCalled();
+      expect(authenticateOwner).not.toHaveBeenCalled();
+    },
+  );
 
   it("rings above the lock on a return to the foreground, and prompts only after the neutral screen", async () => {
     const device = await launchWithScheduledCall();

@@ -3,7 +3,17 @@ import { screen } from "@testing-library/react-native";
 import { CALL_FILE_DIRECTORY } from "@/domain/call-choices";
 import { MINUTE_MS } from "@/domain/local-time";
 import { TEST_START_TIME } from "@test/fakes/clock";
-import { advanceTime, createTestDevice, fillField, pickDateTime, pressButton, pressElement, renderApp, runExternalEvent, type TestDevice } from "@test/render-app";
+import {
+  advanceTime,
+  createTestDevice,
+  fillField,
+  pickDateTime,
+  pressButton,
+  pressElement,
+  renderApp,
+  runExternalEvent,
+  type TestDevice,
+} from "@test/render-app";
 
 async function openSetup() {
   const device = await createTestDevice();
@@ -23,7 +33,10 @@ async function scheduleFromTabBar() {
 
 it.each([
   ["three taps from the tab bar", scheduleFromTabBar],
-  ["the app icon's quick action", ({ services }: TestDevice) => runExternalEvent(services.quickAction.select)],
+  [
+    "the app icon's quick action",
+    ({ services }: TestDevice) => runExternalEvent(services.quickAction.select),
+  ],
 ])("schedules the last choices with %s", async (_name, scheduleCall) => {
   const device = await openSetup();
   await pressButton(/Caller name and photo$/);
@@ -146,7 +159,10 @@ describe("recording a message", () => {
   it.each([
     ["the sheet is closed", () => pressButton("Close")],
     ["two minutes have passed", () => advanceTime(2 * MINUTE_MS)],
-    ["the app is left", ({ services }: TestDevice) => runExternalEvent(() => services.appStatus.setValue("background"))],
+    [
+      "the app is left",
+      ({ services }: TestDevice) => runExternalEvent(() => services.appStatus.setValue("background")),
+    ],
   ])("stops and saves it when %s", async (_name, interruptRecording) => {
     const device = await startRecording();
 
