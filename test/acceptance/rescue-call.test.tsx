@@ -1,5 +1,3 @@
-import { screen } from "@testing-library/react-native";
-
 import { MINUTE_MS } from "@/domain/local-time";
 
 import { signInTestDevices } from "../factories/account";

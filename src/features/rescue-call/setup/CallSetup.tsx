@@ -10,7 +10,7 @@ import { showToast } from "@/components/ToastHost";
 import { updateCallChoices } from "@/db/call-choices";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
 import { type CallChoices, RINGTONE_NAMES } from "@/domain/call-choices";
-import { formatDuration } from "@/domain/media-format";
+import { formatVideoDuration } from "@/domain/media-format";
 import { applyCallEvent, createCall, type RescueCall } from "@/domain/rescue-call";
 import { joinDetails } from "@/domain/text-format";
 import { NotificationNotice } from "@/features/reminders/NotificationNotice";
@@ -109,7 +109,7 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
             icon="mic-outline"
             title={message.title}
             subtitle={joinDetails([
-              formatDuration(message.durationMs),
+              formatVideoDuration(message.durationMs),
               !choices.recording && "or record your own",
             ])}
             source={message.source}
