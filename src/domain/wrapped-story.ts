@@ -66,6 +66,13 @@ export function getStoryPlaceName({ placeNamesById }: StoryDetails, placeId: str
   return placeNamesById[placeId] ?? "Somewhere";
 }
 
+const MIN_CHART_AXIS_MAX = 3;
+
+/** Returns the count at the top of a month chart. The minimum keeps a single date from filling the chart. */
+export function getChartAxisMax(dateCountsByMonth: number[]): number {
+  return Math.max(MIN_CHART_AXIS_MAX, ...dateCountsByMonth);
+}
+
 /** `dateCountsByMonth` must hold at least one date. */
 export function describeBusiestMonth(
   dateCountsByMonth: number[],

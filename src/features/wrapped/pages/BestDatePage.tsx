@@ -19,7 +19,7 @@ const MIN_HIGH_RATING = 7;
 const HIGH_RATING_TEXTS = { title: "One to keep.", message: "The date you rated highest." };
 const LOW_RATING_TEXTS = {
   title: "You showed up.",
-  message: "Your top-rated date. The best is still ahead.",
+  message: "Your top-rated date.\nThe best is still ahead.",
 };
 const PERFORATION_COUNT = 18;
 

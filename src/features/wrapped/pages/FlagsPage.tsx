@@ -28,8 +28,8 @@ export function FlagsPage({ story }: PageProps): ReactNode {
           sagHeight={44 * scale}
         />
         <View style={styles.counts}>
-          <FlagCount kind="green" count={greenFlagCount} fontSize={fontSize} />
-          <FlagCount kind="red" count={redFlagCount} fontSize={fontSize} />
+          {greenFlagCount > 0 && <FlagCount kind="green" count={greenFlagCount} fontSize={fontSize} />}
+          {redFlagCount > 0 && <FlagCount kind="red" count={redFlagCount} fontSize={fontSize} />}
         </View>
         {greenFlag && (
           <Reveal accessible delayMs={900} style={[styles.quote, { padding: 20 * scale }]}>

@@ -6,6 +6,7 @@ import { Rect, Text } from "react-native-svg";
 
 import { Reveal, useEntranceProgress } from "@/components/Reveal";
 import { formatMonth } from "@/domain/date-format";
+import { getChartAxisMax } from "@/domain/wrapped-story";
 import { PHOTO_COLORS } from "@/theme/colors";
 import { FONT_FAMILIES } from "@/theme/typography";
 
@@ -13,6 +14,7 @@ const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 const COLOR = PHOTO_COLORS.text;
 const LABEL_SIZE = 13;
+const LABEL_HEADROOM = 1.04;
 const MIN_BAR_HEIGHT = 5;
 /** The space that the chart reserves beside its plot, also when the axis is hidden. */
 const CHART_PADDING = { left: 14, right: 18 };
@@ -42,7 +44,7 @@ export function MonthChart({ dateCountsByMonth, width, height }: MonthChartProps
           data={data}
           xKey="month"
           yKey="dateCount"
-          yDomain={[0, maxCount * 1.04]}
+          yDomain={[0, getChartAxisMax(dateCountsByMonth) * LABEL_HEADROOM]}
           width={width + CHART_PADDING.left + CHART_PADDING.right}
           height={height}
           theme={CHART_THEME}

@@ -10,7 +10,7 @@ import { useStoryLayout } from "../story/story-layout";
 import { Headline, type PageProps, StoryPage } from "../story/StoryPage";
 
 const IN_PROGRESS_TEXTS = {
-  title: "The page is still open.",
+  title: "The year is\nstill yours.",
   message: "No dates yet, and no hurry. When one happens, it shows up here.",
 };
 const FINISHED_TEXTS = {

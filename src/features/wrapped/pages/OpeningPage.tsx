@@ -38,7 +38,7 @@ const SPHERES: Sphere[] = [
 
 const MESSAGES = {
   inProgress: "The story so far.\nTap to look back.",
-  saved: "Every hello, all in one place.\nTap to look back.",
+  saved: "Twelve months, all in one place.\nTap to look back.",
   unsaved: "Fondly couldn't sync, so this is a preview. Open it again after a sync to save it.",
 };
 

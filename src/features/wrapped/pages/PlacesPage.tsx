@@ -16,6 +16,8 @@ import { StoryText } from "../story/StoryText";
 
 const { accent, background } = STORY_THEMES.places;
 const PIN_COLUMN_WIDTH = 76;
+const MAX_ONE_LINE_LENGTH = 20;
+const MIN_ROW_HEIGHT = 66;
 const RING_SIZES = [170, 240, 310];
 
 function describePlaces({ placeCount, topPlaces }: WrappedStory): string {
@@ -90,7 +92,8 @@ function createRoutePath(rowCount: number, rowHeight: number, leftX: number, rig
 
 function PlaceRoute({ places }: { places: PlaceTexts[] }): ReactNode {
   const { scale, columnWidth } = useStoryLayout();
-  const rowHeight = 88 * scale * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const rowHeight =
+    Math.max(MIN_ROW_HEIGHT, 88 * scale) * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const pinX = (PIN_COLUMN_WIDTH * scale) / 2;
   return (
     <View>
@@ -111,6 +114,8 @@ function PlaceRoute({ places }: { places: PlaceTexts[] }): ReactNode {
         const isFirst = index === 0;
         const isReversed = index % 2 === 1;
         const align = isReversed ? "right" : "left";
+        const isLongName = name.length > MAX_ONE_LINE_LENGTH;
+        const shortNameSize = isFirst ? 26 : 20;
         const delayMs = 400 + index * 220;
         return (
           <View
@@ -124,10 +129,10 @@ function PlaceRoute({ places }: { places: PlaceTexts[] }): ReactNode {
             </View>
             <Reveal delayMs={delayMs} style={styles.texts}>
               <StoryText
-                size={isFirst ? 28 : 20}
+                size={isLongName ? 16 : shortNameSize}
                 color={isFirst ? accent : undefined}
                 align={align}
-                numberOfLines={1}
+                numberOfLines={isLongName ? 2 : 1}
               >
                 {name}
               </StoryText>

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { GlossyCircle } from "@/components/GlossyCircle";
 import { GradientFill } from "@/components/GradientFill";
 import { Icon, type IconName } from "@/components/Icon";
 import type { WrappedPayload } from "@/domain/wrapped-payload";
+import { getChartAxisMax } from "@/domain/wrapped-story";
 import { PHOTO_COLORS } from "@/theme/colors";
 import { ColorSchemeContext } from "@/theme/theme-context";
-import { STORY_THEMES, type StoryTheme } from "@/theme/wrapped-colors";
+import { SPHERE_GRADIENTS, STORY_THEMES, type StoryTheme } from "@/theme/wrapped-colors";
 
 import { useStoryLayout } from "../story/story-layout";
 import { StoryText } from "../story/StoryText";
@@ -16,6 +18,8 @@ interface Tile {
   nouns: [singular: string, plural: string];
   theme: StoryTheme;
 }
+
+const TILE_RADIUS = 22;
 
 function listSmallTiles(payload: WrappedPayload): (Tile & { icon: IconName })[] {
   const { people, newFaces, places, flags, bestDate, badges } = STORY_THEMES;
@@ -35,12 +39,16 @@ export function SummaryTiles({ payload }: { payload: WrappedPayload }): ReactNod
   const smallTiles = listSmallTiles(payload).filter(({ count }) => count > 0);
   return (
     <View style={[styles.grid, { gap: 8 * scale }]}>
-      <TileFrame
-        tile={{ count: payload.dateCount, nouns: ["date", "dates"], theme: STORY_THEMES.totals }}
-        isLarge
-      >
-        <MonthSparkline dateCountsByMonth={payload.dateCountsByMonth} />
-      </TileFrame>
+      {payload.dateCount === 0 ? (
+        <NoDatesTile />
+      ) : (
+        <TileFrame
+          tile={{ count: payload.dateCount, nouns: ["date", "dates"], theme: STORY_THEMES.totals }}
+          isLarge
+        >
+          <MonthSparkline dateCountsByMonth={payload.dateCountsByMonth} />
+        </TileFrame>
+      )}
       {smallTiles.map((tile) => (
         <View key={tile.icon} style={{ flexGrow: 1, flexBasis: smallTiles.length === 4 ? "40%" : "28%" }}>
           <TileFrame tile={tile} isLarge={false}>
@@ -71,12 +79,12 @@ function TileFrame({
         aria-label={`${count} ${noun}`}
         style={[isLarge ? styles.largeTile : styles.smallTile, { padding: (isLarge ? 18 : 13) * scale }]}
       >
-        <GradientFill colors={theme.background} borderRadius={22 * scale} />
+        <GradientFill colors={theme.background} borderRadius={TILE_RADIUS * scale} />
         <View>
           <StoryText size={isLarge ? 72 : 34} weight="bold">
             {count}
           </StoryText>
-          <StoryText size={isLarge ? 18 : 13} weight="medium">
+          <StoryText size={isLarge ? 18 : 13} weight="medium" maxFontSizeMultiplier={1.4}>
             {noun}
           </StoryText>
         </View>
@@ -86,9 +94,29 @@ function TileFrame({
   );
 }
 
+function NoDatesTile(): ReactNode {
+  const { scale } = useStoryLayout();
+  const { scheme, background, accent } = STORY_THEMES.noDates;
+  return (
+    <ColorSchemeContext value={scheme}>
+      <View accessible style={[styles.noDatesTile, { padding: 28 * scale }]}>
+        <GradientFill colors={background} borderRadius={TILE_RADIUS * scale} />
+        <GlossyCircle size={84 * scale} icon="sunny" colors={SPHERE_GRADIENTS.gold} />
+        <StoryText size={72} weight="bold" color={accent} style={{ marginTop: 12 * scale }}>
+          100%
+        </StoryText>
+        <StoryText size={18} weight="medium">
+          me time
+        </StoryText>
+      </View>
+    </ColorSchemeContext>
+  );
+}
+
 function MonthSparkline({ dateCountsByMonth }: { dateCountsByMonth: number[] }): ReactNode {
   const { scale } = useStoryLayout();
-  const maxCount = Math.max(1, ...dateCountsByMonth);
+  const maxCount = Math.max(...dateCountsByMonth);
+  const axisMax = getChartAxisMax(dateCountsByMonth);
   return (
     <View style={[styles.sparkline, { gap: 4 * scale, maxWidth: 190 * scale }]}>
       {dateCountsByMonth.map((count, index) => (
@@ -97,7 +125,7 @@ function MonthSparkline({ dateCountsByMonth }: { dateCountsByMonth: number[] }):
           style={[
             styles.bar,
             {
-              height: (6 + (92 * count) / maxCount) * scale,
+              height: (6 + (92 * count) / axisMax) * scale,
               borderRadius: 6 * scale,
               opacity: count === maxCount ? 1 : 0.4,
             },
@@ -111,6 +139,7 @@ function MonthSparkline({ dateCountsByMonth }: { dateCountsByMonth: number[] }):
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap" },
   largeTile: { width: "100%", flexDirection: "row", justifyContent: "space-between", gap: 16 },
+  noDatesTile: { width: "100%", alignItems: "center" },
   smallTile: { flexGrow: 1, flexDirection: "column-reverse", justifyContent: "flex-end", gap: 4 },
   sparkline: { flex: 1, flexDirection: "row", alignItems: "flex-end" },
   bar: { flex: 1, backgroundColor: PHOTO_COLORS.text },
