@@ -160,6 +160,17 @@ describe("a Vault whose secret is missing", () => {
     expect(await device.database.selectRows("SELECT id FROM tombstones")).toEqual([]);
     expect(await device.keyRing.findMissingSecret()).toBeNull();
   });
+
+  it("resets the sync cursor when the secret is abandoned, so that an account can return the items", async () => {
+    const { database, keyRing } = await createRestoredDevice();
+    await database.runTransaction((transaction) =>
+      transaction.writeRows("sync_state", "UPDATE sync_state SET cursor = 7"),
+    );
+
+    await keyRing.abandonMissingSecret();
+
+    expect(await database.selectRows("SELECT cursor FROM sync_state")).toEqual([{ cursor: 0 }]);
+  });
 });
 
 describe("ordinary photos whose secret is missing", () => {

@@ -1,6 +1,7 @@
 import type { Database, Reader, Transaction } from "@/db/database";
 import { deleteLocalMediaRow, findWrappedKey, hasWrappedKeys } from "@/db/file-keys";
 import { readSetting, writeSetting } from "@/db/settings";
+import { resetSyncState } from "@/db/sync-state";
 import { KEY_STATE_SETTING, type KeyState } from "@/domain/key-state";
 
 import { type FileKey, unwrapFileKey, wrapFileKey } from "./file-key";
@@ -158,6 +159,8 @@ export function createKeyRing(database: Database, services: KeyServices): KeyRin
         for (const mediaId of await listUnreadableMediaIds(transaction, activeSecret)) {
           await deleteLocalMediaRow(transaction, mediaId);
         }
+        // If a later sign-in returns the secret, a full pull brings the discarded rows back.
+        await resetSyncState(transaction);
         await activateSecret(transaction, activeSecret ?? (await generateRootSecret(cipher)));
       });
     },

@@ -8,6 +8,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapButton("Not now");
 
   await app.selectPreviewOption("Device lock", "face-id");
+  await app.openPath("/settings");
   await app.tapElement("switch", "App lock");
   await app.findByRole("button", /^Lock when I leave/).scrollIntoViewIfNeeded();
   await captureScreen("settings");

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { type ComponentType, Fragment, type ReactNode } from "react";
+import { type ComponentType, type ReactNode } from "react";
 
 import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/ConfirmationHost";
@@ -16,15 +16,22 @@ import { useServices } from "@/services/services-context";
 import { useTheme } from "@/theme/theme-context";
 
 import { RecoveryCodeForm } from "./RecoveryCodeForm";
+import { useOwnerCheck } from "./use-owner-check";
 
 interface MissingSecretGateProps {
-  /** Wraps the gate's own cards. Omit it when the gate is already inside a `ScreenContainer`. */
-  Container?: ComponentType<{ children: ReactNode }>;
+  /** The screen around the gate's own cards. */
+  Container: ComponentType<{ children: ReactNode }>;
+  /** A button for another way to get the secret back. */
+  alternativeAction?: ReactNode;
   children: ReactNode;
 }
 
 /** Renders `children` once the journal's secret is usable. On a restored phone it first asks for the recovery code. */
-export function MissingSecretGate({ Container = Fragment, children }: MissingSecretGateProps): ReactNode {
+export function MissingSecretGate({
+  Container,
+  alternativeAction,
+  children,
+}: MissingSecretGateProps): ReactNode {
   const keyRing = useKeyRing();
   const query = useQuery({
     queryKey: ["missing-secret"],
@@ -37,7 +44,11 @@ export function MissingSecretGate({ Container = Fragment, children }: MissingSec
   return (
     <Container>
       {query.data ? (
-        <MissingSecretForm missingSecret={query.data} onResolved={() => query.refetch()} />
+        <MissingSecretForm
+          missingSecret={query.data}
+          alternativeAction={alternativeAction}
+          onResolved={() => query.refetch()}
+        />
       ) : (
         <QueryFallback query={query} />
       )}
@@ -47,14 +58,20 @@ export function MissingSecretGate({ Container = Fragment, children }: MissingSec
 
 interface MissingSecretFormProps {
   missingSecret: MissingSecret;
+  alternativeAction: ReactNode;
   onResolved(): Promise<unknown>;
 }
 
-function MissingSecretForm({ missingSecret, onResolved }: MissingSecretFormProps): ReactNode {
+function MissingSecretForm({
+  missingSecret,
+  alternativeAction,
+  onResolved,
+}: MissingSecretFormProps): ReactNode {
   const database = useDatabase();
   const { fileStore } = useServices();
   const { scheme } = useTheme();
   const keyRing = useKeyRing();
+  const confirmOwner = useOwnerCheck();
   const hasUnreadableItems = missingSecret.unreadableItemCount > 0;
   const unreadableItems = formatCount(missingSecret.unreadableItemCount, "encrypted item");
 
@@ -75,6 +92,7 @@ function MissingSecretForm({ missingSecret, onResolved }: MissingSecretFormProps
   }
 
   async function confirmLostCode(): Promise<void> {
+    if (hasUnreadableItems && !(await confirmOwner("Continue without your code"))) return;
     const isConfirmed = await confirmAction({
       title: "Continue without your code?",
       message: hasUnreadableItems
@@ -93,13 +111,10 @@ function MissingSecretForm({ missingSecret, onResolved }: MissingSecretFormProps
       <Notice
         icon="key-outline"
         title="Your recovery code is needed"
-        message={`Your journal is here, but its key isn't. That can happen on a new or restored device. ${
-          hasUnreadableItems
-            ? `Enter the code you saved to open your ${unreadableItems}.`
-            : "Enter the code you saved to keep using it."
-        }`}
+        message="Your journal is here, but the key to your Vault isn't. That can happen on a new or restored device. Enter the code you saved."
       />
       <RecoveryCodeForm submitLabel="Continue" onSubmit={restoreSecret} />
+      {alternativeAction}
       <Button
         variant="plain"
         label="I lost my code"

@@ -113,7 +113,7 @@ export function VaultBrowser({ contents, initialProfileId, recoveryCode }: Vault
         />
       )}
       {isCodeShown && (
-        <Sheet title="Keep this somewhere safe" onClose={() => setIsCodeShown(false)}>
+        <Sheet title="Keep this safe" onClose={() => setIsCodeShown(false)}>
           <AppText color="textSecondary" style={{ paddingHorizontal: SPACING.xs }}>
             {RECOVERY_CODE_EXPLANATION}
           </AppText>

@@ -42,15 +42,7 @@ export function VaultIntroductionGate({
   if (introducedIdQuery.data === secret.id) return children(secret.recoveryCode);
 
   return (
-    <VaultContainer
-      footer={
-        <Button
-          label="I've saved my code"
-          isLoading={mutation.isPending}
-          onPress={() => mutation.mutate(secret.id)}
-        />
-      }
-    >
+    <VaultContainer>
       <ListCard>
         <ListRow
           icon="key-outline"
@@ -66,6 +58,13 @@ export function VaultIntroductionGate({
         />
       </ListCard>
       <RecoveryCodeCard recoveryCode={secret.recoveryCode} />
+      {/* Not a fixed footer, which a small screen would show without the code. */}
+      <Button
+        label="I've saved my code"
+        isLoading={mutation.isPending}
+        onPress={() => mutation.mutate(secret.id)}
+        style={{ marginTop: "auto" }}
+      />
     </VaultContainer>
   );
 }

@@ -94,7 +94,7 @@ function LockedVault({ method, status, onUnlock }: LockedVaultProps): ReactNode 
 
   const defaultMessage =
     method === "passcode"
-      ? "Face or fingerprint unlock isn't available right now. Use your device passcode instead."
+      ? "Face or fingerprint unlock isn't available, so use your device passcode."
       : "What you keep here is encrypted and shows up nowhere else in the app.";
   return (
     <LockPanel

@@ -210,6 +210,25 @@ describe("the Vault on a restored phone", () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it("keeps a partly typed code while the user is in another app", async () => {
+    const { appStatus } = (await openRestoredVault()).services;
+    await fillField("Recovery code", "7KQ2");
+
+    await runExternalEvent(() => appStatus.setValue("background"));
+    await runExternalEvent(() => appStatus.setValue("active"));
+
+    expect(screen.getByDisplayValue("7KQ2")).toBeOnTheScreen();
+  });
+
+  it("offers to discard the unreadable files only to the owner", async () => {
+    const { authenticator } = (await openRestoredVault()).services;
+    authenticator.result = "cancelled";
+
+    await pressButton("I lost my code");
+
+    expect(screen.queryByRole("button", { name: /^Delete/ })).toBeNull();
+  });
+
   it("discards the unreadable files after confirmation, and shows a new code", async () => {
     const { fileStore } = (await openRestoredVault()).services;
 
