@@ -1,3 +1,4 @@
+import { signInTestDevices, syncTestDevices } from "@test/factories/account";
 import { addKeyedMedia, addVaultedMedia, createVaultDevice, readMediaBytes } from "@test/factories/vault";
 
 import { deleteRecord } from "@/db/records";
@@ -161,15 +162,20 @@ describe("a Vault whose secret is missing", () => {
     expect(await device.keyRing.findMissingSecret()).toBeNull();
   });
 
-  it("resets the sync cursor when the secret is abandoned, so that an account can return the items", async () => {
-    const { database, keyRing } = await createRestoredDevice();
-    await database.runTransaction((transaction) =>
-      transaction.writeRows("sync_state", "UPDATE sync_state SET cursor = 7"),
-    );
+  it("gets the discarded items back from an account whose secret returns later", async () => {
+    const device = await createVaultDevice();
+    const { id } = await addVaultedMedia(device, device.profileId);
+    const secret = await device.keyRing.ensureRootSecret();
+    await signInTestDevices(device);
+    await syncTestDevices(device);
+    await clearKeychain(device).abandonMissingSecret();
+    expect(await listMediaRows(device)).toEqual([]);
 
-    await keyRing.abandonMissingSecret();
+    await device.keyRing.replaceRootSecret(secret);
+    await signInTestDevices(device);
+    await syncTestDevices(device);
 
-    expect(await database.selectRows("SELECT cursor FROM sync_state")).toEqual([{ cursor: 0 }]);
+    expect(await listMediaRows(device)).toMatchObject([{ id, vaulted: 1, deletedAt: null }]);
   });
 });
 

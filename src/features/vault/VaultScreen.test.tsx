@@ -2,9 +2,12 @@ import { screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { router } from "expo-router";
 
+import { signInTestDevices } from "@test/factories/account";
 import { addProfile } from "@test/factories/journal";
+import { addScheduledCall } from "@test/factories/rescue-call";
 import { addKeyedMedia, addVaultedMedia, findPlaintextFiles, setUpVault } from "@test/factories/vault";
 import {
+  advanceTime,
   createTestDevice,
   fillField,
   pressButton,
@@ -17,6 +20,7 @@ import {
 import { formatRecoveryCode } from "@/crypto/recovery-code";
 import { listProfileMedia } from "@/db/media";
 import { updateRecord } from "@/db/records";
+import { MINUTE_MS } from "@/domain/local-time";
 import { getEncryptedPath } from "@/domain/media-paths";
 
 async function createDeviceWithItem(overrides) {
@@ -96,6 +100,17 @@ describe("the open Vault", () => {
 
     expect(screen.getByText("The Vault is locked")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
+  });
+
+  it("deletes its decrypted files when a Rescue Call rings", async () => {
+    const device = await createDeviceWithItem();
+    await addScheduledCall(device.database);
+    await openVault(device);
+    expect(findPlaintextFiles(device, device.item)).not.toEqual([]);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(findPlaintextFiles(device, device.item)).toEqual([]);
   });
 
   it("blocks screenshots until it is left", async () => {
@@ -208,6 +223,17 @@ describe("the Vault on a restored phone", () => {
     await pressButton("Continue");
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it("offers an account holder to sign in", async () => {
+    const device = await createDeviceWithItem();
+    await signInTestDevices(device);
+    device.services.secureStore.secrets.clear();
+    const app = await renderApp(device, "/vault");
+
+    await pressButton("Sign in instead");
+
+    expect(app.getPathname()).toBe("/account/sign-in");
   });
 
   it("keeps a partly typed code while the user is in another app", async () => {
