@@ -13,7 +13,7 @@ import { RecoveryCodeCard } from "./RecoveryCodeCard";
 import { VaultContainer } from "./VaultContainer";
 
 export const RECOVERY_CODE_EXPLANATION =
-  "On a new or restored device, this code may be the only way into your Vault. Nobody can reset it for you.";
+  "This code opens your Vault on a new device. Nobody can reset it for you.";
 
 /** Shows the recovery code on first use, and again after the code has changed. */
 export function VaultIntroductionGate({
@@ -54,7 +54,7 @@ export function VaultIntroductionGate({
         <ListRow
           icon="images-outline"
           title="Originals stay in your photo library"
-          subtitle="The Vault hides Fondly's copy only. To hide the original too, delete it in your photos app."
+          subtitle="Delete them there to hide them completely."
         />
       </ListCard>
       <RecoveryCodeCard recoveryCode={secret.recoveryCode} />
