@@ -4,6 +4,7 @@ import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfMinute } from "date-fns/startOfMinute";
 
+const SUGGESTION_COUNT = 3;
 const MORNING_HOUR = 9;
 const EVENING_HOUR = 19;
 
@@ -21,8 +22,5 @@ export function listSuggestedTimes(now: number): { label: string; fireAt: number
     { label: "Tomorrow", fireAt: getHourOnDay(1, MORNING_HOUR) },
     { label: "Next week", fireAt: getHourOnDay(7, MORNING_HOUR) },
   ];
-  return [
-    { label: "In an hour", fireAt: defaultFireAt },
-    ...laterTimes.filter(({ fireAt }) => fireAt > defaultFireAt),
-  ];
+  return [{ label: "In an hour", fireAt: defaultFireAt }, ...laterTimes.filter(({ fireAt }) => fireAt > defaultFireAt)].slice(0, SUGGESTION_COUNT);
 }

@@ -58,12 +58,12 @@ export function formatFireTime(fireAt: number, now: number, uses24HourClock: boo
 
 export function createReminderNotification(
   { id, title, fireAt }: Pick<Reminder, "id" | "title" | "fireAt">,
-  isAppLockEnabled: boolean,
+  isTitleHidden: boolean,
 ): LocalNotification {
   return {
     kind: "reminder",
     id: `reminder:${id}:${fireAt}`,
-    title: isAppLockEnabled ? NEUTRAL_NOTIFICATION_TITLE : title,
+    title: isTitleHidden ? NEUTRAL_NOTIFICATION_TITLE : title,
     fireAt,
     reminderId: id,
   };

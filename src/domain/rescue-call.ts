@@ -41,6 +41,15 @@ export function createCall(
   return { choices, fireAt, state: "scheduled", stateChangedAt: now, isMissed: false, isScreenShown: false };
 }
 
+export function createStandbyCall(choices: CallChoices, now: number, fireAt?: number): RescueCall {
+  return { ...createCall(choices, now, fireAt), isScreenShown: true };
+}
+
+/** Returns whether a banner at `time` would probably appear above one of `call`'s screens. */
+export function isScreenShownAt(call: RescueCall | null, time: number): boolean {
+  return call !== null && call.isScreenShown && time < call.fireAt + NEUTRAL_SCREEN_TIMEOUT_MS;
+}
+
 function isCallInProgress({ state }: RescueCall): boolean {
   return state === "ringing" || state === "answered";
 }

@@ -108,9 +108,13 @@ it.each([
   expect(listener).toHaveBeenCalledWith({ action });
 });
 
-it("lists pending and delivered notifications", async () => {
-  library.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: "pending" }]);
-  library.getPresentedNotificationsAsync.mockResolvedValue([{ request: { identifier: "delivered" } }]);
+it("lists its own pending and delivered notifications", async () => {
+  const content = { data: { kind: "reminder" } };
+  library.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: "pending", content }]);
+  library.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: "delivered", content } },
+    { request: { identifier: "group-summary", content: { data: {} } } },
+  ]);
 
   expect(await createNotifier().listIds()).toEqual(["pending", "delivered"]);
 });

@@ -66,7 +66,8 @@ export function createNotifier(): Notifier {
       const deliveredRequests = (await Notifications.getPresentedNotificationsAsync()).map(
         ({ request }) => request,
       );
-      return [...pendingRequests, ...deliveredRequests].map(({ identifier }) => identifier);
+      // Android also lists its own group summary, and dismissing that would dismiss the whole group.
+      return [...pendingRequests, ...deliveredRequests].filter(({ content }) => content.data?.kind !== undefined).map(({ identifier }) => identifier);
     },
     onTap: (kind, listener) => taps[kind].subscribe(listener),
     async getPermission() {

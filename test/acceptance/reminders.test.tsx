@@ -1,4 +1,4 @@
-import { cleanup, screen } from "@testing-library/react-native";
+import { cleanupAsync, screen } from "@testing-library/react-native";
 
 import { writeSetting } from "@/db/settings";
 import { APP_LOCK_SETTING } from "@/domain/app-lock";
@@ -43,7 +43,7 @@ describe("a notification tapped while the app is not running", () => {
     const profileId = hasProfile ? await addProfile(device.database) : null;
     await addReminder(device.database, { profileId, fireAt: TEST_START_TIME + MINUTE_MS });
     await renderApp(device);
-    cleanup();
+    await cleanupAsync();
     await device.database.runTransaction((transaction) =>
       writeSetting(transaction, APP_LOCK_SETTING, { isEnabled: isAppLockEnabled, timeoutMs: 0 }),
     );
@@ -104,7 +104,7 @@ it("links a reminder to one of the profile's planned dates", async () => {
 
   await fillField("Title", "Book a table");
   await pressButton(/^For a date,/);
-  await pressElement("radio", "Tomorrow, 12:00 PM");
+  await pressElement("radio", "Tomorrow · 12:00 PM");
   await pressButton("Save reminder");
 
   expect(await device.database.selectRows("SELECT profileId, dateId FROM reminders")).toEqual([

@@ -23,10 +23,11 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("new-with-error");
 
   await app.openPath("/up-next");
-  await app.findByRole("checkbox", "Book the climbing wall").scrollIntoViewIfNeeded();
+  await app.findByRole("checkbox", "Get a haircut").scrollIntoViewIfNeeded();
   await captureScreen("up-next-section");
   await app.tapElement("tab", "Profiles");
   await app.tapButton(/^Maya,/);
+  await app.tapElement("radio", "Reminders");
   await app.findByRole("checkbox", "Book Osteria Nove").scrollIntoViewIfNeeded();
   await captureScreen("profile-section");
 

@@ -13,7 +13,7 @@ import { AddReminderCard } from "./AddReminderCard";
 import { NotificationNotice } from "./NotificationNotice";
 import { ReminderRow } from "./ReminderRow";
 
-const MAX_ROW_COUNT = 5;
+const MAX_ROW_COUNT = 4;
 
 /** The overdue and next reminders, with a link to the whole list. */
 export function DueRemindersSection(): ReactNode {

@@ -3,7 +3,9 @@ import { deleteProfile } from "@/db/deleted-profiles";
 import { deleteRecord, updateRecord } from "@/db/records";
 import { writeSetting } from "@/db/settings";
 import { APP_LOCK_SETTING } from "@/domain/app-lock";
+import { CALL_CHOICES_SETTING } from "@/domain/call-choices";
 import { DAY_MS, MINUTE_MS } from "@/domain/local-time";
+import { createStandbyCall, RESCUE_CALL_SETTING } from "@/domain/rescue-call";
 import { createTestDatabase } from "@test/database";
 import { addProfile, addReminder } from "@test/factories/journal";
 import { addScheduledCall } from "@test/factories/rescue-call";
@@ -163,6 +165,18 @@ it("schedules the other reminders when one fails, and retries it on the next run
 
   await reconcile();
   expect(listPendingTitles()).toEqual(["First", "Second"]);
+});
+
+it("hides the title of a reminder that falls due while a call's screen is shown", async () => {
+  const { database, reconcile, listPendingTitles } = await createFixture();
+  await addReminder(database, { title: "Date with Sam", fireAt: TEST_START_TIME + MINUTE_MS });
+  await addReminder(database, { title: "Tomorrow" });
+  const call = createStandbyCall(CALL_CHOICES_SETTING.defaultValue, TEST_START_TIME);
+
+  await database.runTransaction((transaction) => writeSetting(transaction, RESCUE_CALL_SETTING, call));
+  await reconcile();
+
+  expect(listPendingTitles().filter((title) => title !== "Mom")).toEqual(["You have a reminder", "Tomorrow"]);
 });
 
 it("merges a burst of requests into one run", async () => {

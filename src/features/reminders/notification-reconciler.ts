@@ -6,7 +6,7 @@ import { readSetting } from "@/db/settings";
 import { APP_LOCK_SETTING } from "@/domain/app-lock";
 import type { LocalNotification } from "@/domain/notification";
 import { createReminderNotification } from "@/domain/reminder";
-import { planCallNotifications, RESCUE_CALL_SETTING } from "@/domain/rescue-call";
+import { isScreenShownAt, planCallNotifications, RESCUE_CALL_SETTING } from "@/domain/rescue-call";
 import type { Services } from "@/services/services";
 
 // iOS keeps at most 64 pending notifications and drops the excess silently. The rest is reserved for Rescue Call.
@@ -21,7 +21,7 @@ async function readExpectedNotifications(reader: Reader, now: number): Promise<L
   const reminders = await listNotifiableReminders(reader, now, MAX_PENDING_REMINDER_COUNT);
   return [
     ...planCallNotifications(call, now),
-    ...reminders.map((reminder) => createReminderNotification(reminder, appLock.isEnabled)),
+    ...reminders.map((reminder) => createReminderNotification(reminder, appLock.isEnabled || isScreenShownAt(call, reminder.fireAt))),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, screen } from "@testing-library/react-native";
+import { cleanupAsync, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { writeSetting } from "@/db/settings";
@@ -177,10 +177,9 @@ describe("with the app lock on", () => {
     "mounts no journal and shows no prompt on a cold start from %s",
     async (_name, launchApp, expectedText) => {
       const device = await launchWithScheduledCall();
-      cleanup();
+      await cleanupAsync();
       await enableAppLock(device);
       await advanceTime(MINUTE_MS);
-      const authenticateOwner = jest.spyOn(device.services.authenticator, "authenticateOwner");
       const protectAppSwitcher = jest.spyOn(device.services.screenPrivacy, "protectAppSwitcher").mockClear();
 
       launchApp(device.services);
@@ -190,24 +189,23 @@ describe("with the app lock on", () => {
       expect(screen.queryByText("Maya", { includeHiddenElements: true })).toBeNull();
       // The lock's gate calls this when it mounts, even for one frame.
       expect(protectAppSwitcher).not.toHaveBeenCalled();
-      expect(authenticateOwner).not.toHaveBeenCalled();
+      expect(device.services.authenticator.promptMessages).toEqual([]);
     },
   );
 
   it("rings above the lock on a return to the foreground, and prompts only after the neutral screen", async () => {
     const device = await launchWithScheduledCall();
     const { appStatus, authenticator } = device.services;
-    const authenticateOwner = jest.spyOn(authenticator, "authenticateOwner");
     await enableAppLock(device);
     await runExternalEvent(() => appStatus.setValue("background"));
     await advanceTime(MINUTE_MS);
 
     await runExternalEvent(() => appStatus.setValue("active"));
     await pressButton("Decline");
-    expect(authenticateOwner).not.toHaveBeenCalled();
+    expect(authenticator.promptMessages).toEqual([]);
 
     holdLockButton();
     await pressButton("Open app");
-    expect(authenticateOwner).toHaveBeenCalledTimes(1);
+    expect(authenticator.promptMessages).toHaveLength(1);
   });
 });

@@ -5,7 +5,7 @@ import { MINUTE_MS } from "@/domain/local-time";
 import {
   applyCallEvent,
   type CallEvent,
-  createCall,
+  createStandbyCall,
   getNextDeadline,
   RESCUE_CALL_SETTING,
   type RescueCall,
@@ -89,11 +89,6 @@ export function createCallController(
     publishCall();
   }
 
-  function startStandbyCall(): void {
-    const now = clock.now();
-    void saveCall(applyCallEvent(createCall(choices, now), "showStandby", now));
-  }
-
   function connect(): () => void {
     let isStopped = false;
     const unsubscribeFunctions = [
@@ -107,7 +102,7 @@ export function createCallController(
       sendEvents("launch");
       unsubscribeFunctions.push(
         notifier.onTap("call", ({ action }) => sendEvents("open", action)),
-        quickAction.onSelect(startStandbyCall),
+        quickAction.onSelect(() => void saveCall(createStandbyCall(choices, clock.now()))),
         appStatus.subscribe(applyElapsedTime),
       );
       isConnected = true;

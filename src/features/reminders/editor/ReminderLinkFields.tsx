@@ -11,7 +11,7 @@ import { SelectField } from "@/components/SelectField";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import { readReminderLinks } from "@/db/reminders";
 import type { DateSummary } from "@/domain/date-entry";
-import { formatStartDay, formatTime } from "@/domain/date-format";
+import { formatDateStart } from "@/domain/date-text";
 import type { ReminderFormValues } from "@/domain/reminder";
 import { joinDetails } from "@/domain/text-format";
 import { PersonPicker } from "@/features/people/PersonPicker";
@@ -43,7 +43,7 @@ export function ReminderLinkFields({
 
   function describeDate({ start, placeName }: DateSummary): string {
     return joinDetails([
-      `${formatStartDay(start, today, "medium")}, ${formatTime(start, uses24HourClock)}`,
+      formatDateStart(start, today, uses24HourClock),
       placeName,
     ]);
   }

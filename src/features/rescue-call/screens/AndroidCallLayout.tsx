@@ -8,7 +8,7 @@ import { useServices } from "@/services/services-context";
 import { ANDROID_CALL_COLORS, CALL_TEXT_COLORS } from "@/theme/call-theme";
 import { RADII, SPACING } from "@/theme/layout";
 
-import type { CallLayoutProps } from "./call-view-props";
+import { type CallLayoutProps, MAX_LARGE_NAME_LENGTH } from "./call-view-props";
 import { CallText } from "./CallText";
 
 export function AndroidCallLayout({
@@ -22,7 +22,7 @@ export function AndroidCallLayout({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const avatarSize = height * 0.19;
-  const spacing = height * (isCompact ? 0.016 : 0.036);
+  const spacing = height * (isCompact ? 0.02 : 0.036);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + (isCompact ? 0 : 2 * spacing) }]}>
@@ -30,7 +30,7 @@ export function AndroidCallLayout({
         <CallText size={16} color={CALL_TEXT_COLORS.secondary}>
           {status}
         </CallText>
-        <CallText role="heading" size={isCompact ? 22 : 38} numberOfLines={isCompact ? 1 : 2}>
+        <CallText role="heading" size={isCompact || callerName.length > MAX_LARGE_NAME_LENGTH ? 24 : 38} numberOfLines={isCompact ? 1 : 2}>
           {callerName}
         </CallText>
         {!isCompact && (

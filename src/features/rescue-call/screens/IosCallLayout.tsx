@@ -7,10 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useServices } from "@/services/services-context";
 import { CALL_TEXT_COLORS, IOS_CALL_COLORS } from "@/theme/call-theme";
 
-import type { CallLayoutProps } from "./call-view-props";
+import { type CallLayoutProps, MAX_LARGE_NAME_LENGTH } from "./call-view-props";
 import { CallText } from "./CallText";
-
-const MAX_LARGE_NAME_LENGTH = 14;
 
 export function IosCallLayout({ caller, status, isCompact = false, children }: CallLayoutProps): ReactNode {
   const { fileStore } = useServices();

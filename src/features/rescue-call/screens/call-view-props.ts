@@ -2,6 +2,9 @@ import type { ReactNode } from "react";
 
 import type { Caller } from "@/domain/call-choices";
 
+/** A longer caller name is set in a smaller size. */
+export const MAX_LARGE_NAME_LENGTH = 14;
+
 export interface CallLayoutProps {
   caller: Caller;
   /** The line above the caller's name. */

@@ -6,18 +6,14 @@ import { ListRow } from "@/components/ListRow";
 import { Avatar } from "@/components/Portrait";
 import { SectionHeader } from "@/components/SectionHeader";
 import { type Option, SegmentedControl } from "@/components/SegmentedControl";
-import { showToast } from "@/components/ToastHost";
 import { updateCallChoices } from "@/db/call-choices";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
 import { type CallChoices, RINGTONE_NAMES } from "@/domain/call-choices";
 import { formatVideoDuration } from "@/domain/media-format";
-import { applyCallEvent, createCall, type RescueCall } from "@/domain/rescue-call";
 import { joinDetails } from "@/domain/text-format";
 import { NotificationNotice } from "@/features/reminders/NotificationNotice";
-import { useRequestNotificationPermission } from "@/features/reminders/use-notification-access";
 import { useServices } from "@/services/services-context";
 
-import { useCallController } from "../call-controller-context";
 import { getChosenMessage, RINGTONE_SOURCES } from "../call-sounds";
 import { CallerSheet } from "./CallerSheet";
 import { CallTips } from "./CallTips";
@@ -26,8 +22,7 @@ import { RingTimeCard } from "./RingTimeCard";
 import { RingtoneSheet } from "./RingtoneSheet";
 import { SetupContainer } from "./SetupContainer";
 import { SoundRow } from "./SoundRow";
-
-const TEST_CALL_DELAY_MS = 5000;
+import { useCallStarter } from "./use-call-starter";
 
 const MODE_OPTIONS: Option<CallChoices["mode"]>[] = [
   { value: "audio", label: "Audio message" },
@@ -36,8 +31,7 @@ const MODE_OPTIONS: Option<CallChoices["mode"]>[] = [
 
 export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
   const { clock, fileStore, playHaptic } = useServices();
-  const { saveCall } = useCallController();
-  const requestPermission = useRequestNotificationPermission();
+  const { startCall, startTestCall } = useCallStarter();
   const { mutate: updateChoices } = useDatabaseMutation(updateCallChoices);
   const [exactTime, setExactTime] = useState<number | null>(null);
   const [openSheet, setOpenSheet] = useState<"caller" | "ringtone" | "message" | null>(null);
@@ -46,22 +40,9 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
   const message = getChosenMessage(choices, fileStore);
   const sheetProps = { choices, onClose: () => setOpenSheet(null) };
 
-  /** The call is created after the permission prompt, so that the prompt does not use up its delay. */
-  async function startCall(buildCall: (now: number) => RescueCall): Promise<void> {
-    await requestPermission();
-    const isSaved = await saveCall(buildCall(clock.now()));
-    if (!isSaved) showToast({ message: "The call didn't save, so it only rings while Fondly stays open." });
-  }
-
   function scheduleCall(): void {
     if (exactTime !== null && exactTime <= clock.now()) playHaptic("error");
-    else void startCall((now) => createCall(choices, now, exactTime ?? undefined));
-  }
-
-  function startTestCall(): void {
-    void startCall((now) =>
-      applyCallEvent(createCall(choices, now, now + TEST_CALL_DELAY_MS), "showStandby", now),
-    );
+    else startCall(exactTime);
   }
 
   return (
