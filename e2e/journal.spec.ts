@@ -53,7 +53,7 @@ test("a guest keeps a journal across a restart, without a request to another ori
     await app.fillField("Place", "Osteria Nove");
     await app.fillField("Notes", "Hates cilantro");
     await app.tapButton("Save date");
-    await app.page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+    await app.tapButton("Love it");
   });
 
   await test.step("plan a date with someone new, next month", async () => {

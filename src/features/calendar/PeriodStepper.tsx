@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { Touchable } from "@/components/Touchable";
-import { MIN_TOUCH_SIZE, SPACING } from "@/theme/layout";
+import { MIN_TOUCH_SIZE, SPACING, useIsNarrow } from "@/theme/layout";
 
 interface PeriodStepperProps {
   title: string;
@@ -17,9 +17,6 @@ interface PeriodStepperProps {
   onPressTitle(): void;
 }
 
-/** The narrowest window in which "September 2026" fits between the arrows as a heading. */
-const MIN_LARGE_TITLE_WIDTH = 350;
-
 export function PeriodStepper({
   title,
   titleHint,
@@ -27,7 +24,7 @@ export function PeriodStepper({
   onStep,
   onPressTitle,
 }: PeriodStepperProps): ReactNode {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -43,7 +40,7 @@ export function PeriodStepper({
         style={styles.titleButton}
       >
         <AppText
-          variant={width < MIN_LARGE_TITLE_WIDTH ? "subheading" : "heading"}
+          variant={isNarrow ? "subheading" : "heading"}
           align="center"
           aria-live="polite"
           maxFontSizeMultiplier={1.4}

@@ -11,7 +11,7 @@ import {
   setScore,
   waitUntilIdle,
 } from "@test/render-app";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { markBadgesCelebrated } from "@/db/badges";
 import { deleteDateEntry, readDateDetails } from "@/db/date-entries";
@@ -141,6 +141,17 @@ describe("someone new", () => {
     expect(await database.selectRows("SELECT name FROM profiles, date_entries")).toEqual([{ name: "Robin" }]);
   });
 
+  it("gets one profile from a double tap on Add a flag", async () => {
+    const { database } = await openNewDateWithNewPerson();
+    const flagButton = screen.getByRole("button", { name: /^Add a flag/ });
+
+    fireEvent.press(flagButton);
+    fireEvent.press(flagButton);
+    await waitUntilIdle();
+
+    expect(await database.selectRows("SELECT name FROM profiles")).toEqual([{ name: "Robin" }]);
+  });
+
   it("gets no profile when the date is discarded", async () => {
     const { database } = await openNewDateWithNewPerson();
 
@@ -150,8 +161,12 @@ describe("someone new", () => {
     expect(await database.selectRows("SELECT id FROM profiles")).toEqual([]);
   });
 
-  it("gets a flag, a score and the date on one profile", async () => {
-    const { database } = await openNewDateWithNewPerson();
+  it("gets a photo, a flag, a score and the date on one profile", async () => {
+    const { database, services } = await openNewDateWithNewPerson();
+    services.mediaPicker.selection = [{}];
+    await pressButton("Add photos or videos");
+    await pressButton(/^Choose from library/);
+    await waitFor(async () => expect(await database.selectRows("SELECT id FROM media")).toHaveLength(1));
     await pressButton(/^Add a flag/);
     await fillField("What did you notice?", "On time");
     await pressButton("Save flag");
@@ -163,7 +178,7 @@ describe("someone new", () => {
 
     const profileIds = await database.selectRows("SELECT id AS profileId FROM profiles");
     expect(profileIds).toHaveLength(1);
-    for (const table of ["flags", "ratings", "date_entries"]) {
+    for (const table of ["media", "flags", "ratings", "date_entries"]) {
       expect(await database.selectRows(`SELECT profileId FROM ${table}`)).toEqual(profileIds);
     }
   });

@@ -72,7 +72,7 @@ export function ProfileUpdatesSection({
           onPress={() => showSheet("scores")}
         />
       </ListCard>
-      {person.id !== null && <AddMediaButton profileId={person.id} />}
+      <AddMediaButton profileId={() => profileMutation.mutateAsync().then(reportProfileId)} />
       {person.id === null && (
         <AppText variant="caption" align="center">
           Using any of these adds {person.name} to your profiles right away.
