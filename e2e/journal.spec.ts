@@ -4,7 +4,7 @@ import { test } from "./support/fixtures";
 import type { PreviewApp } from "./support/preview-app";
 
 async function swipeToNextMonth(app: PreviewApp) {
-  const cell = await app.findByRole("button", /^\w+day, \w+ 15\b/).boundingBox();
+  const cell = await app.findByRole("radio", /^\w+day, \w+ 15\b/).boundingBox();
   if (!cell) throw new Error("The calendar cell for day 15 has no bounding box");
   const y = cell.y + cell.height / 2;
   await app.page.mouse.move(320, y);
@@ -59,7 +59,7 @@ test("a guest keeps a journal across a restart, without a request to another ori
   await test.step("plan a date with someone new, next month", async () => {
     await app.tapElement("tab", "Calendar");
     await swipeToNextMonth(app);
-    await app.tapButton(/^\w+day, \w+ 15\b/);
+    await app.tapElement("radio", /^\w+day, \w+ 15\b/);
     await app.tapButton(/^Plan a date/);
     await app.fillField("Search or add a name", "Theo");
     await app.tapButton(/^Add Theo/);
@@ -81,7 +81,7 @@ test("a guest keeps a journal across a restart, without a request to another ori
       app.findByRole("button", /^Maya at Osteria Nove.*Rated 9 out of 10, Hates cilantro/),
     ).toBeVisible();
     await swipeToNextMonth(app);
-    await expect(app.findByRole("button", / 15\b.*1 planned date$/)).toBeVisible();
+    await expect(app.findByRole("radio", / 15\b.*1 planned date$/)).toBeVisible();
   });
 
   expect([...requestedOrigins]).toEqual([new URL(previewUrl).origin]);

@@ -13,8 +13,8 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("month-picker");
   await app.tapButton(/^\d{4}$/);
   await captureScreen("year-picker");
-  await app.tapButton(new RegExp(`^${new Date().getFullYear()},`));
-  await app.tapButton(/^January,/);
-  await app.tapButton(/Iris's birthday/);
+  await app.tapElement("radio", new RegExp(`^${new Date().getFullYear()},`));
+  await app.tapElement("radio", /^January,/);
+  await app.tapElement("radio", /Iris's birthday/);
   await captureScreen("birthday");
 };

@@ -1,5 +1,12 @@
 import { addDateEntry, addProfile } from "@test/factories/journal";
-import { createTestDevice, pressButton, renderApp, resizeWindow, TABLET_WINDOW } from "@test/render-app";
+import {
+  createTestDevice,
+  pressButton,
+  pressElement,
+  renderApp,
+  resizeWindow,
+  TABLET_WINDOW,
+} from "@test/render-app";
 import { screen } from "@testing-library/react-native";
 
 async function openCalendar({ firstWeekday = 1 } = {}) {
@@ -19,18 +26,18 @@ it.each([
 ])("starts the week on the device's first weekday, %i", async (firstWeekday, expectedDay) => {
   await openCalendar({ firstWeekday });
 
-  expect(screen.getAllByRole("button", { name: /^\w+day, / })[0]).toHaveAccessibleName(expectedDay);
+  expect(screen.getAllByRole("radio", { name: /^\w+day, / })[0]).toHaveAccessibleName(expectedDay);
 });
 
 it("shows a date that is added on the selected day", async () => {
   await openCalendar();
-  await pressButton("Wednesday, January 20");
+  await pressElement("radio", "Wednesday, January 20");
 
   await pressButton(/^Plan a date/);
   await pressButton(/^Maya,/);
   await pressButton("Save date");
 
-  expect(screen.getByRole("button", { name: "Wednesday, January 20, 1 planned date" })).toBeSelected();
+  expect(screen.getByRole("radio", { name: "Wednesday, January 20, 1 planned date" })).toBeChecked();
   expect(screen.getByText("Date with Maya")).toBeOnTheScreen();
 });
 
@@ -39,8 +46,8 @@ it("jumps to a distant month and selects its first date", async () => {
 
   await pressButton("January 2027");
   await pressButton("2027");
-  await pressButton("2024, 1 date");
-  await pressButton("March, 1 date");
+  await pressElement("radio", "2024, 1 date");
+  await pressElement("radio", "March, 1 date");
 
   expect(screen.getByText("First coffee")).toBeOnTheScreen();
 });
@@ -51,12 +58,12 @@ it("returns to today", async () => {
 
   await pressButton("Today");
 
-  expect(screen.getByRole("button", { name: "Friday, January 8, today" })).toBeSelected();
+  expect(screen.getByRole("radio", { name: "Friday, January 8, today" })).toBeChecked();
 });
 
 it("keeps the selected day's birthday on screen when the layout changes", async () => {
   await openCalendar();
-  await pressButton("Tuesday, January 19, Maya's birthday");
+  await pressElement("radio", "Tuesday, January 19, Maya's birthday");
 
   await resizeWindow(TABLET_WINDOW);
 

@@ -56,7 +56,8 @@ export function DayCell({ day, today, contents, isInMonth, isSelected, onPress }
   return (
     <Touchable
       aria-label={labelParts.join(", ")}
-      aria-selected={isSelected}
+      role="radio"
+      aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
       style={styles.touchTarget}
@@ -91,7 +92,7 @@ export function DayCell({ day, today, contents, isInMonth, isSelected, onPress }
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { flex: 1, padding: 1.5 },
   cell: { minHeight: 44, alignItems: "center", justifyContent: "center", paddingTop: 6 },
-  largeCell: { minHeight: 78, margin: 1.5 },
+  largeCell: { minHeight: 82, margin: 1.5, paddingTop: 0 },
   avatars: { height: AVATAR_SIZE, marginVertical: 2, flexDirection: "row" },
   avatar: { marginHorizontal: -5 },
   fill: {

@@ -100,7 +100,8 @@ function PeriodTile({ name, shortName = name, dateCount, isSelected, onPress }: 
   return (
     <Touchable
       aria-label={`${name}, ${countText}`}
-      aria-selected={isSelected}
+      role="radio"
+      aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
       style={styles.tile}

@@ -2,6 +2,7 @@ import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -23,7 +24,9 @@ const SLIDE_DISTANCE = 90;
 const FADE_DISTANCE = 220;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.08;
-const TIMING = { duration: 200 };
+const ENTRY_TIMING = { duration: 200 };
+// The exit only completes the user's own drag, as scroll momentum does, so it also runs under Reduce Motion.
+const EXIT_TIMING = { duration: 90, reduceMotion: ReduceMotion.Never };
 
 /** Shows one page that follows a horizontal drag. A vertical drag scrolls the screen instead. */
 export function SwipePager({ pageIndex, onSwipe, children }: SwipePagerProps): ReactNode {
@@ -35,7 +38,7 @@ export function SwipePager({ pageIndex, onSwipe, children }: SwipePagerProps): R
     previousPageIndex.current = pageIndex;
     if (direction === 0) return;
     translationX.set(
-      withSequence(withTiming(direction * SLIDE_DISTANCE, { duration: 0 }), withTiming(0, TIMING)),
+      withSequence(withTiming(direction * SLIDE_DISTANCE, { duration: 0 }), withTiming(0, ENTRY_TIMING)),
     );
   }, [pageIndex, translationX]);
 
@@ -44,9 +47,15 @@ export function SwipePager({ pageIndex, onSwipe, children }: SwipePagerProps): R
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate((event) => translationX.set(event.translationX))
     .onEnd((event, isCompleted) => {
-      translationX.set(withTiming(0, TIMING));
       const distance = event.translationX + event.velocityX * FLICK_PROJECTION_SECONDS;
-      if (isCompleted && Math.abs(distance) > SWIPE_DISTANCE) scheduleOnRN(onSwipe, distance < 0 ? 1 : -1);
+      const direction = Math.sign(distance);
+      translationX.set(
+        isCompleted && Math.abs(distance) > SWIPE_DISTANCE
+          ? withTiming(event.translationX + direction * SLIDE_DISTANCE, EXIT_TIMING, () =>
+              scheduleOnRN(onSwipe, -direction),
+            )
+          : withTiming(0, ENTRY_TIMING),
+      );
     });
   const pageStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0.2, 1 - Math.abs(translationX.get()) / FADE_DISTANCE),
