@@ -34,10 +34,15 @@ export async function listPastPlaces(reader: Reader, searchText: string): Promis
   const words = normalizeSearchText(searchText).replaceAll("'", "").split(/[ ,]+/).filter(Boolean);
   // With a single max(), SQLite reads the other columns from the row that holds the maximum.
   const rows = await reader.selectRows<Omit<PastPlace, "personNames"> & { placeKey: string }>(
-    `SELECT placeKey, name, address, lat, lng, count(*) AS visitCount
-     FROM (${MATCHING_PLACES_SQL}) AS matches JOIN (${COUNTED_DATES_SQL}) AS dates ON dates.placeId = matches.id
+    `WITH matches AS (${MATCHING_PLACES_SQL}),
+     visits AS (
+       SELECT placeId, count(*) AS dateCount, max(startAt) AS lastStartAt FROM (${COUNTED_DATES_SQL})
+       WHERE placeId IN (SELECT id FROM matches) GROUP BY placeId
+     )
+     SELECT placeKey, name, address, lat, lng, sum(dateCount) AS visitCount
+     FROM visits JOIN matches ON matches.id = placeId
      GROUP BY placeKey
-     ORDER BY instr(searchKey, ?) = 1 DESC, visitCount DESC, max(dates.startAt) DESC, placeKey
+     ORDER BY instr(searchKey, ?) = 1 DESC, visitCount DESC, max(lastStartAt) DESC, placeKey
      LIMIT ${MAX_PAST_PLACE_COUNT}`,
     [JSON.stringify(words), words.join(" ")],
   );
