@@ -44,6 +44,9 @@ it.each([
   ["10 Downing Street london", "London", "10 Downing Street, London, Region"],
   ["10 Downing Street, Londn", "London", "10 Downing Street, London, Region"],
   ["Flat 2, 12 London Road, London, UK", "London", "Flat 2, 12 London Road, London, Region"],
+  ["Spui 70 Hague", "The Hague", "Spui 70, The Hague, Region"],
+  ["10 Downing Street Londn", "London", "10 Downing Street, London, Region"],
+  ["Londn", "London", "London, Region"],
   ["350 5th Ave, New York, NY", "New York City", "350 5th Ave, New York City, Region"],
 ])("completes %j with the town %s", (text, name, expectedAddress) => {
   const town = { kind: "town", name, detail: "Region", address: `${name}, Region`, lat: 1, lng: 2 } as const;

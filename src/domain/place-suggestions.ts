@@ -40,16 +40,17 @@ export function formatVisits({
 /** Returns the index in `text` at which the user began to type `town`. */
 function findTownStart(text: string, town: GeoSuggestion): number {
   const townText = normalizeAddressText(`${town.name} ${town.detail}`);
-  const [firstTownWord] = townText.split(" ");
+  const nameWords = normalizeAddressText(town.name).split(" ");
   const suffixes = [...text.matchAll(/[^\s,]+/g)].map(({ index }) => ({
     index,
     suffix: normalizeAddressText(text.slice(index)),
   }));
   const match =
     suffixes.find(({ suffix }) => suffix.length >= MIN_SUGGEST_QUERY_LENGTH && townText.startsWith(suffix)) ??
-    suffixes.findLast(({ suffix }) => suffix.split(" ")[0] === firstTownWord);
-  // A misspelled or shortened name has no match.
-  return match?.index ?? Math.max(0, text.lastIndexOf(","));
+    suffixes.findLast(({ suffix }) => suffix.split(" ")[0] === nameWords[0]) ??
+    suffixes.find(({ suffix }) => suffix !== "" && ` ${nameWords.join(" ")}`.includes(` ${suffix}`));
+  // A name that the server corrected has no match, and is taken to be the last words.
+  return (match ?? suffixes.at(-nameWords.length))?.index ?? 0;
 }
 
 /** A town completes the text before it, so that choosing "London" keeps "10 Downing Street". */

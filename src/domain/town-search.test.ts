@@ -21,23 +21,30 @@ it.each([
   ["350 5th Ave, New York, NY 10118", /^New York City/],
   ["1100 Congress Ave, Austin, TX 78701, USA", /^Austin, Texas/],
   ["Unter den Linden 77, 10117 Berlin", /^Berlin/],
+  ["Bahnhofstrasse 1, 8001 Züri", /^Zürich/],
   ["75001 Paris", /^Paris, .*France/],
 ])("finds the town of %j first", (text, expectedAddress) => {
   expect(listAddresses(text)[0]).toMatch(expectedAddress);
 });
 
-it.each(["lo", "...", "her place", "210 Walnut", "12 London Road", "zzzzzz"])(
-  "finds nothing for %j",
-  (text) => {
-    expect(listAddresses(text)).toEqual([]);
-  },
-);
+it.each([
+  "lo",
+  "...",
+  "her place",
+  "210 Walnut",
+  "Flat 2, 48 Elm",
+  "Flat 2, 48b Elm Ave",
+  "12 London Road",
+  "zzzzzz",
+])("finds nothing for %j", (text) => {
+  expect(listAddresses(text)).toEqual([]);
+});
 
 it("lists a town near home before larger ones", () => {
   expect(listAddresses("portland", { lat: 43.9, lng: -70 })[0]).toMatch(/^Portland, Maine/);
 });
 
-it("returns at most eight distinct towns for any text", () => {
+it("returns at most four distinct towns for any text", () => {
   const text = fc.oneof(
     fc.string({ unit: "binary" }),
     fc.tuple(fc.constantFrom("san", "walla", "paris "), fc.string()).map((parts) => parts.join("")),
@@ -45,7 +52,7 @@ it("returns at most eight distinct towns for any text", () => {
   fc.assert(
     fc.property(text, (typedText) => {
       const results = searchTowns(towns, typedText, null).map((town) => JSON.stringify(town));
-      expect(results).toEqual([...new Set(results)].slice(0, 8));
+      expect(results).toEqual([...new Set(results)].slice(0, 4));
     }),
     { seed: 1 },
   );

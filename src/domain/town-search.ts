@@ -1,7 +1,6 @@
 import {
   type GeoCoordinates,
   type GeoSuggestion,
-  MAX_SUGGESTION_COUNT,
   MIN_SUGGEST_QUERY_LENGTH,
   normalizeAddressText,
 } from "@fondly/api-contract";
@@ -21,6 +20,11 @@ export interface TownList {
 const MAX_WORD_COUNT = 10;
 const MAX_ABBREVIATION_LENGTH = 3;
 const NEARBY_DEGREES = 1.5;
+/** More rows would push the device's own lookup, which follows them, far behind the keyboard. */
+const MAX_TOWN_COUNT = 4;
+
+/** A house number and the next word, which names the street. After a comma, four digits can be a postcode. */
+const STREET_START = /(?:^\s*\d{1,4}|,\s*\d{1,3})[a-z]?\s+[^\s,]+/gi;
 
 /** Returns the index of the first key that is not less than `text`. */
 function findLowerBound(keys: string[], text: string): number {
@@ -75,8 +79,7 @@ function listNameWords(text: string): string[] {
 
 /** Finds a town name that only its region follows: "10 Downing Street London", "Austin, TX 78701". */
 function findInAddress(towns: TownList, text: string): number[] {
-  // The word after a leading house number names the street.
-  const words = listNameWords(text.replace(/^\s*\d\S{0,3}\s+\S+/, "")).slice(-MAX_WORD_COUNT);
+  const words = listNameWords(text).slice(-MAX_WORD_COUNT);
   for (let start = 0; start < words.length; start++) {
     for (let end = words.length; end > start; end--) {
       const townIndexes = findByName(towns, words.slice(start, end)).filter((townIndex) =>
@@ -92,10 +95,11 @@ function findTownIndexes(towns: TownList, text: string): number[] {
   const prefixMatches = findByPrefix(towns, normalizeAddressText(text));
   if (prefixMatches.length > 0) return prefixMatches;
 
-  const addressMatches = findInAddress(towns, text);
-  if (addressMatches.length > 0 || !text.includes(",")) return addressMatches;
+  const addressMatches = findInAddress(towns, text.replace(STREET_START, ""));
+  const [lastPart] = /,[^,]*$/.exec(text) ?? [""];
+  if (addressMatches.length > 0 || lastPart.match(STREET_START)) return addressMatches;
 
-  return findByPrefix(towns, listNameWords(text.slice(text.lastIndexOf(","))).join(" "));
+  return findByPrefix(towns, listNameWords(lastPart).join(" "));
 }
 
 /** Suggests towns for a partial name or a whole address: those around `near` first, then by population. */
@@ -109,7 +113,7 @@ export function searchTowns(towns: TownList, text: string, near: GeoCoordinates 
       Math.abs((lngs[townIndex] ?? 0) - near.lng) < NEARBY_DEGREES,
   );
 
-  return [...new Set([...nearbyIndexes, ...townIndexes])].slice(0, MAX_SUGGESTION_COUNT).map((townIndex) => {
+  return [...new Set([...nearbyIndexes, ...townIndexes])].slice(0, MAX_TOWN_COUNT).map((townIndex) => {
     const name = names[townIndex] ?? "";
     const detail = getRegion(towns, townIndex);
     const address = `${name}, ${detail}`;

@@ -1,6 +1,11 @@
 import type { Scenario } from "../scenario";
 
 export const runScenario: Scenario = async (app, captureScreen) => {
+  async function openProfile(name: RegExp) {
+    await app.openPath("/");
+    await app.tapButton(name);
+  }
+
   await app.tapButton("Continue as guest");
   await captureScreen("onboarding");
   await app.tapElement("textbox", "Your address");
@@ -20,16 +25,17 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("map");
   await app.selectPreviewOption("Map", "Android without a key");
   await app.selectPreviewOption("Network", "offline");
+  await openProfile(/^Maya,/);
+  await app.tapButton(/, Address$/);
   await captureScreen("map-unavailable");
   await app.selectPreviewOption("Map", "available");
   await app.selectPreviewOption("Network", "online");
 
-  await app.openPath("/");
-  await app.tapButton(/^Iris,/);
+  await openProfile(/^Iris,/);
   await captureScreen("set-address");
   await app.tapButton(/, Address$/);
   await captureScreen("map-without-coordinates");
-  await app.tapButton("Close");
+  await openProfile(/^Iris,/);
   await app.tapButton("Set address");
   await app.fillField("Address", "12 Mill Road, Harris");
   await app.findByRole("button", "Hide suggestions").scrollIntoViewIfNeeded();

@@ -61,7 +61,7 @@ export function MapSheet({ title, place, onClose }: MapSheetProps): ReactNode {
           </AppText>
         )}
         {!hasConnection && <AppText color="textSecondary">{"You're offline, so maps may not load."}</AppText>}
-        {coordinates && <AppText variant="caption">Addresses {ADDRESS_DATA_CREDIT}</AppText>}
+        {coordinates && <AppText variant="caption">{ADDRESS_DATA_CREDIT}</AppText>}
       </View>
     </Sheet>
   );

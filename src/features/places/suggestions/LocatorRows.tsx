@@ -51,7 +51,7 @@ export function LocatorRows({ text, isPlaceName, onSelect }: LocatorRowsProps): 
         <SuggestionRow
           icon="search-outline"
           title={`Find “${text}”`}
-          detail="With this device's maps"
+          detail="Online, with this device's maps"
           isLoading={lookup.isPending && lookup.variables === "geocoded"}
           onPress={() => startLookup("geocoded")}
         />

@@ -31,14 +31,10 @@ const ICONS: Partial<Record<PlaceSelection["kind"], IconName>> = {
   town: "business-outline",
 };
 
-function getStatusMessage(mode: SearchMode | null, hasSuggestions: boolean): string | null {
-  if (mode === "offline") return "You're offline, so streets can't be searched. Towns still can.";
-  if (mode === "server-failed") return "Street search isn't answering. Towns still work.";
-  if (mode === null || hasSuggestions) return null;
-  return mode === "guest"
-    ? "No matches. Add the town, or save it as typed."
-    : "No matches. You can save it as typed.";
-}
+const NO_MATCH_MESSAGES: Partial<Record<SearchMode, string>> = {
+  server: "No matches. You can save it as typed.",
+  guest: "No matches. Add the town, or save it as typed.",
+};
 
 export function SuggestionList({ text, isPlaceName, onSelect, onClose }: SuggestionListProps): ReactNode {
   useKeyboardClearance(VISIBLE_ROW_COUNT * SUGGESTION_ROW_HEIGHT);
@@ -49,11 +45,21 @@ export function SuggestionList({ text, isPlaceName, onSelect, onClose }: Suggest
   );
   const { results, mode, isLoading, retrySearch } = useAddressSearch(text);
   const suggestions = mergeSuggestions(pastPlaces, results, text);
-  const statusMessage = isLoading ? "Searching…" : getStatusMessage(mode, suggestions.length > 0);
+  const noMatchMessage = mode && NO_MATCH_MESSAGES[mode];
   const credit = mode === "server" ? ADDRESS_DATA_CREDIT : TOWN_DATA_CREDIT;
 
   return (
-    <View style={styles.list}>
+    <View>
+      {mode === "offline" && (
+        <SuggestionNote role="status" message="You're offline, so only towns are suggested." />
+      )}
+      {mode === "server-failed" && (
+        <SuggestionNote
+          role="status"
+          message="Street search isn't answering, so only towns are suggested."
+          action={{ label: "Try again", onPress: retrySearch }}
+        />
+      )}
       {suggestions.map((suggestion) => (
         <SuggestionRow
           key={JSON.stringify(suggestion)}
@@ -63,23 +69,22 @@ export function SuggestionList({ text, isPlaceName, onSelect, onClose }: Suggest
           onPress={() => onSelect(suggestion)}
         />
       ))}
-      {statusMessage !== null && (
-        <SuggestionNote
-          role="status"
-          message={statusMessage}
-          action={
-            mode === "server-failed" && !isLoading ? { label: "Try again", onPress: retrySearch } : undefined
-          }
-        />
+      {isLoading && <SuggestionNote role="status" message="Searching…" />}
+      {!isLoading && suggestions.length === 0 && noMatchMessage && (
+        <SuggestionNote role="status" message={noMatchMessage} />
       )}
       <LocatorRows key={text} text={text} isPlaceName={isPlaceName} onSelect={onSelect} />
-      <SuggestionNote
-        message={results.length > 0 ? credit : ""}
-        action={{ label: "Hide", accessibilityLabel: "Hide suggestions", onPress: onClose }}
-      />
+      {(text !== "" || suggestions.length > 0) && (
+        <View style={styles.footer}>
+          <SuggestionNote
+            message={results.length > 0 ? credit : ""}
+            action={{ label: "Hide", accessibilityLabel: "Hide suggestions", onPress: onClose }}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
-// The last line's touch target is taller than its text, and takes the place of the card's padding.
-const styles = StyleSheet.create({ list: { marginBottom: -SPACING.sm } });
+// The footer's touch target is taller than its text, and takes the place of the card's padding.
+const styles = StyleSheet.create({ footer: { marginBottom: -SPACING.sm } });
