@@ -1,6 +1,7 @@
 // The fields that the server can read are the additional data, so it cannot alter them or exchange two ciphertexts.
 import type { EncryptedWrappedYear, SyncRecord } from "@fondly/api-contract";
-import { base64 } from "@scure/base";
+// Without a JIT compiler, base64-js is twice as fast as @scure/base, and base64 is the largest cost of a sync.
+import { fromByteArray, toByteArray } from "base64-js";
 
 import type { SavedYear } from "@/db/wrapped-years";
 import type { PlainRecord, ReceivedRecord, RecordHeader } from "@/domain/sync-record";
@@ -10,14 +11,14 @@ const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
 
 async function encryptText(key: AesKey, text: string, additionalData: string): Promise<string> {
-  return base64.encode(await key.encryptBytes(textEncoder.encode(text), textEncoder.encode(additionalData)));
+  return fromByteArray(await key.encryptBytes(textEncoder.encode(text), textEncoder.encode(additionalData)));
 }
 
 /** Returns null when authentication fails. */
 async function decryptText(key: AesKey, ciphertext: string, additionalData: string): Promise<string | null> {
   try {
     return textDecoder.decode(
-      await key.decryptBytes(base64.decode(ciphertext), textEncoder.encode(additionalData)),
+      await key.decryptBytes(toByteArray(ciphertext), textEncoder.encode(additionalData)),
     );
   } catch {
     return null;

@@ -3,7 +3,7 @@ import { splitIntoBatches } from "@/domain/batches";
 import type { SqlValue } from "@/services/sql-connection";
 
 import type { Reader, Transaction } from "./database";
-import { deriveColumns, type FieldsByTable, type SyncedTable } from "./synced-tables";
+import { deriveColumns, FIELD_SCHEMAS, type FieldsByTable, type SyncedTable } from "./synced-tables";
 
 // SQLite allows 32,766 parameters in a statement.
 const MAX_ROWS_PER_STATEMENT = 500;
@@ -41,6 +41,17 @@ export async function readLocalVersions(
   return new Map(versions.map((version) => [version.id, version]));
 }
 
+function appendValues(
+  parameters: SqlValue[],
+  row: Record<string, SqlValue | boolean>,
+  columns: string[],
+): void {
+  for (const column of columns) {
+    const value = row[column] ?? null;
+    parameters.push(typeof value === "boolean" ? Number(value) : value);
+  }
+}
+
 /**
  * Inserts or overwrites the rows, whatever their stored `updatedAt`, and removes their tombstones.
  * Device-only columns keep their values.
@@ -51,41 +62,30 @@ export async function writeRecordVersions<Table extends SyncedTable>(
   versions: RecordVersion<Table>[],
   { isDirty }: { isDirty: boolean },
 ): Promise<void> {
-  for (const batch of splitIntoBatches(versions, MAX_ROWS_PER_STATEMENT)) {
-    const rows = batch.map(
-      ({ id, updatedAt, deletedAt, unknownFields, fields }): Record<string, SqlValue | boolean> => ({
-        ...fields,
-        ...deriveColumns(table, fields),
-        id,
-        updatedAt,
-        deletedAt,
-        unknownFields,
-        isDirty,
-      }),
-    );
-    const columns = Object.keys(rows[0] ?? {});
-    const parameters: SqlValue[] = [];
-    for (const row of rows) {
-      for (const column of columns) {
-        const value = row[column] ?? null;
-        parameters.push(typeof value === "boolean" ? Number(value) : value);
-      }
-    }
+  const [firstVersion] = versions;
+  if (!firstVersion) return;
+  const fieldNames = Object.keys(FIELD_SCHEMAS[table].shape);
+  const derivedNames = Object.keys(deriveColumns(table, firstVersion.fields));
+  const columns = ["updatedAt", "deletedAt", "unknownFields", "isDirty", ...fieldNames, ...derivedNames];
+  const rowPlaceholders = `(?${", ?".repeat(columns.length)})`;
 
-    const placeholders = `(${columns.map(() => "?").join(", ")})`;
+  for (const batch of splitIntoBatches(versions, MAX_ROWS_PER_STATEMENT)) {
+    const parameters: SqlValue[] = [];
+    for (const { id, updatedAt, deletedAt, unknownFields, fields } of batch) {
+      parameters.push(id, updatedAt, deletedAt, unknownFields, isDirty ? 1 : 0);
+      appendValues(parameters, fields, fieldNames);
+      appendValues(parameters, deriveColumns(table, fields), derivedNames);
+    }
     await transaction.writeRows(
       table,
-      `INSERT INTO ${table} (${columns.join(", ")}) VALUES ${rows.map(() => placeholders).join(", ")}
-       ON CONFLICT (id) DO UPDATE SET ${columns
-         .filter((column) => column !== "id")
-         .map((column) => `${column} = excluded.${column}`)
-         .join(", ")}`,
+      `INSERT INTO ${table} (id, ${columns.join(", ")}) VALUES ${batch.map(() => rowPlaceholders).join(", ")}
+       ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join(", ")}`,
       parameters,
     );
-    await transaction.writeRows(
-      "tombstones",
-      "DELETE FROM tombstones WHERE id IN (SELECT value FROM json_each(?))",
-      [JSON.stringify(batch.map(({ id }) => id))],
-    );
   }
+  await transaction.writeRows(
+    "tombstones",
+    "DELETE FROM tombstones WHERE rowid IN (SELECT tombstones.rowid FROM json_each(?) CROSS JOIN tombstones ON tombstones.id = value)",
+    [JSON.stringify(versions.map(({ id }) => id))],
+  );
 }

@@ -12,7 +12,7 @@ import { storeUnreadableRecords } from "@/db/unreadable-records";
 import { groupItems } from "@/domain/batches";
 import type { ReceivedRecord } from "@/domain/sync-record";
 
-import { parseRecord } from "./parse-record";
+import { parseRecords } from "./parse-records";
 
 type WriteHook<Table extends SyncedTable> = (
   transaction: Transaction,
@@ -52,13 +52,7 @@ async function writeValidRecords<Table extends SyncedTable>(
   table: Table,
   records: ReceivedRecord[],
 ): Promise<ReceivedRecord[]> {
-  const versions: RecordVersion<Table>[] = [];
-  const unreadableRecords: ReceivedRecord[] = [];
-  for (const record of records) {
-    const version = parseRecord(table, record);
-    if (version) versions.push(version);
-    else unreadableRecords.push(record);
-  }
+  const { versions, unreadableRecords } = parseRecords(table, records);
   await BEFORE_WRITE_HOOKS[table]?.(transaction, versions);
   await writeRecordVersions(transaction, table, versions, { isDirty: false });
   return unreadableRecords;

@@ -45,7 +45,7 @@ function fitsSizeLimit({ ciphertext }: SyncRecord): boolean {
 }
 
 export function createRemoteJournal(
-  apiClient: ApiClient,
+  apiClient: Pick<ApiClient, "sendRequest">,
   recordKey: AesKey,
   signal?: AbortSignal,
 ): RemoteJournal {

@@ -16,6 +16,7 @@ import {
 
 import { awardBadges } from "@/db/badges";
 import { listCriteria } from "@/db/criteria";
+import { deleteProfile, purgeProfile } from "@/db/deleted-profiles";
 import { createProfile } from "@/db/profiles";
 import { saveScore } from "@/db/ratings";
 import { updateRecord } from "@/db/records";
@@ -84,6 +85,22 @@ describe("a sync", () => {
     await tablet.restartApp();
 
     expect((await dumpJournal(tablet)).profiles).toHaveLength(MAX_PULL_ITEM_COUNT + 1);
+  });
+
+  it("applies only the later version of a record that is purged between two pages", async () => {
+    const { phone, tablet } = await createSyncedPair();
+    const profileId = await addProfile(phone.database);
+    await syncDevices(phone);
+    await phone.runWrite(createProfiles, MAX_PULL_ITEM_COUNT);
+    await syncDevices(phone);
+    runBeforeNextResponse(tablet, "/sync/pull", async () => {
+      for (const write of [deleteProfile, purgeProfile]) await phone.runWrite(write, profileId);
+      await phone.engine.syncNow();
+    });
+
+    await syncDevices(tablet);
+
+    expect(await readProfileName(tablet, profileId)).toBeUndefined();
   });
 
   it("splits long notes into requests that fit the body limit", async () => {
