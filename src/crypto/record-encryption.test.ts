@@ -16,10 +16,12 @@ const createKey = () => nodeCipher.importKey(nodeCipher.createRandomBytes(32));
 it.each([
   ["a record", RECORD],
   ["a tombstone", { ...RECORD, deletedAt: 1000, payload: null }],
-])("decrypts %s to what was encrypted", async (_description, record) => {
+])("decrypts %s to what was encrypted", async (_description, { payload, ...header }) => {
   const key = await createKey();
 
-  expect(await decryptRecord(key, await encryptRecord(key, record))).toEqual(record);
+  const record = await decryptRecord(key, await encryptRecord(key, { ...header, payload }));
+
+  expect(record).toEqual({ ...header, fields: JSON.parse(payload) });
 });
 
 it.each([
@@ -38,7 +40,7 @@ it.each([
 it("does not decrypt a record with another key", async () => {
   const record = await encryptRecord(await createKey(), RECORD);
 
-  expect(await decryptRecord(await createKey(), record)).not.toHaveProperty("payload");
+  expect(await decryptRecord(await createKey(), record)).not.toHaveProperty("fields");
 });
 
 it.each([

@@ -4,7 +4,7 @@ import type { EncryptedWrappedYear, SyncRecord } from "@fondly/api-contract";
 import { fromByteArray, toByteArray } from "base64-js";
 
 import type { SavedYear } from "@/db/wrapped-years";
-import type { PlainRecord, ReceivedRecord, RecordHeader } from "@/domain/sync-record";
+import type { OutgoingRecord, ReceivedRecord, RecordHeader } from "@/domain/sync-record";
 import type { AesKey } from "@/services/cipher";
 
 const textEncoder = new TextEncoder();
@@ -14,15 +14,11 @@ async function encryptText(key: AesKey, text: string, additionalData: string): P
   return fromByteArray(await key.encryptBytes(textEncoder.encode(text), textEncoder.encode(additionalData)));
 }
 
-/** Returns null when authentication fails. */
-async function decryptText(key: AesKey, ciphertext: string, additionalData: string): Promise<string | null> {
-  try {
-    return textDecoder.decode(
-      await key.decryptBytes(toByteArray(ciphertext), textEncoder.encode(additionalData)),
-    );
-  } catch {
-    return null;
-  }
+/** Rejects when authentication fails. */
+async function decryptText(key: AesKey, ciphertext: string, additionalData: string): Promise<string> {
+  return textDecoder.decode(
+    await key.decryptBytes(toByteArray(ciphertext), textEncoder.encode(additionalData)),
+  );
 }
 
 function formatRecordHeader({ id, type, updatedAt, deletedAt }: RecordHeader): string {
@@ -33,19 +29,26 @@ function formatYearHeader({ year, savedAt }: Omit<SavedYear, "payload">): string
   return `fondly/v1/wrapped-year/${year}/${savedAt}`;
 }
 
-export async function encryptRecord(key: AesKey, { payload, ...header }: PlainRecord): Promise<SyncRecord> {
+export async function encryptRecord(
+  key: AesKey,
+  { payload, ...header }: OutgoingRecord,
+): Promise<SyncRecord> {
   const ciphertext = payload === null ? null : await encryptText(key, payload, formatRecordHeader(header));
   return { ...header, ciphertext };
 }
 
-/** A record that fails authentication is returned with its ciphertext. */
+/** A record that fails authentication, or does not hold JSON, is returned with its ciphertext. */
 export async function decryptRecord(
   key: AesKey,
   { ciphertext, ...header }: SyncRecord,
 ): Promise<ReceivedRecord> {
-  if (ciphertext === null) return { ...header, payload: null };
-  const payload = await decryptText(key, ciphertext, formatRecordHeader(header));
-  return payload === null ? { ...header, ciphertext } : { ...header, payload };
+  if (ciphertext === null) return { ...header, fields: null };
+  try {
+    const payload = await decryptText(key, ciphertext, formatRecordHeader(header));
+    return { ...header, fields: JSON.parse(payload) ?? {} };
+  } catch {
+    return { ...header, ciphertext };
+  }
 }
 
 export async function encryptYear(
@@ -60,6 +63,9 @@ export async function decryptYear(
   key: AesKey,
   { ciphertext, ...header }: EncryptedWrappedYear,
 ): Promise<SavedYear | null> {
-  const payload = await decryptText(key, ciphertext, formatYearHeader(header));
-  return payload === null ? null : { ...header, payload };
+  try {
+    return { ...header, payload: await decryptText(key, ciphertext, formatYearHeader(header)) };
+  } catch {
+    return null;
+  }
 }

@@ -1,4 +1,4 @@
-import type { PlainRecord, RecordHeader } from "@/domain/sync-record";
+import type { OutgoingRecord, RecordHeader } from "@/domain/sync-record";
 
 import type { Reader, Transaction } from "./database";
 import { selectRecords } from "./records";
@@ -24,7 +24,7 @@ export async function listDirtyIds(reader: Reader): Promise<Map<string, RecordTa
   return tablesById;
 }
 
-async function readDirtyRows(reader: Reader, table: SyncedTable, idsJson: string): Promise<PlainRecord[]> {
+async function readDirtyRows(reader: Reader, table: SyncedTable, idsJson: string): Promise<OutgoingRecord[]> {
   const headers = await reader.selectRows<Omit<RecordHeader, "type"> & { unknownFields: string | null }>(
     `SELECT id, updatedAt, deletedAt, unknownFields FROM ${table} ${DIRTY_ROWS_BY_ID_SQL}`,
     [idsJson],
@@ -40,7 +40,11 @@ async function readDirtyRows(reader: Reader, table: SyncedTable, idsJson: string
 }
 
 /** Returns those of `ids` that are still dirty. `reader` must be a snapshot or a transaction. */
-export function readDirtyRecords(reader: Reader, table: RecordTable, ids: string[]): Promise<PlainRecord[]> {
+export function readDirtyRecords(
+  reader: Reader,
+  table: RecordTable,
+  ids: string[],
+): Promise<OutgoingRecord[]> {
   const idsJson = JSON.stringify(ids);
   if (table !== "tombstones" && table !== "unreadable_records") return readDirtyRows(reader, table, idsJson);
 

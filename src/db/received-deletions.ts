@@ -63,7 +63,8 @@ async function cascadeProfileDeletions(transaction: Transaction): Promise<void> 
          UNION ALL SELECT id, deletedAt FROM tombstones WHERE type = 'profiles')
        UPDATE ${table} AS child SET deletedAt = parents.deletedAt, updatedAt = updatedAt + 1, isDirty = 1
        FROM parents
-       WHERE child.profileId = parents.id AND child.deletedAt IS NOT parents.deletedAt
+       WHERE child.profileId IN (SELECT id FROM parents) AND child.profileId = parents.id
+         AND child.deletedAt IS NOT parents.deletedAt
          AND (child.deletedAt IS NULL
               OR child.deletedAt IN (SELECT deletedAt FROM superseded_deletions WHERE profileId = parents.id))`,
     );

@@ -6,7 +6,7 @@ import type { Reader, Transaction } from "./database";
 import { deriveColumns, FIELD_SCHEMAS, type FieldsByTable, type SyncedTable } from "./synced-tables";
 
 // SQLite allows 32,766 parameters in a statement.
-const MAX_ROWS_PER_STATEMENT = 500;
+const MAX_ROWS_PER_STATEMENT = 250;
 
 export interface RecordVersion<Table extends SyncedTable> {
   id: string;
@@ -66,21 +66,25 @@ export async function writeRecordVersions<Table extends SyncedTable>(
   if (!firstVersion) return;
   const fieldNames = Object.keys(FIELD_SCHEMAS[table].shape);
   const derivedNames = Object.keys(deriveColumns(table, firstVersion.fields));
-  const columns = ["updatedAt", "deletedAt", "unknownFields", "isDirty", ...fieldNames, ...derivedNames];
-  const rowPlaceholders = `(?${", ?".repeat(columns.length)})`;
+  const columns = ["isDirty", "updatedAt", "deletedAt", "unknownFields", ...fieldNames, ...derivedNames];
+  const rowPlaceholders = `(?, ${Number(isDirty)}${", ?".repeat(columns.length - 1)})`;
 
-  for (const batch of splitIntoBatches(versions, MAX_ROWS_PER_STATEMENT)) {
+  function listParameters(batch: RecordVersion<Table>[]): SqlValue[] {
     const parameters: SqlValue[] = [];
     for (const { id, updatedAt, deletedAt, unknownFields, fields } of batch) {
-      parameters.push(id, updatedAt, deletedAt, unknownFields, isDirty ? 1 : 0);
+      parameters.push(id, updatedAt, deletedAt, unknownFields);
       appendValues(parameters, fields, fieldNames);
       appendValues(parameters, deriveColumns(table, fields), derivedNames);
     }
+    return parameters;
+  }
+
+  for (const batch of splitIntoBatches(versions, MAX_ROWS_PER_STATEMENT)) {
     await transaction.writeRows(
       table,
-      `INSERT INTO ${table} (id, ${columns.join(", ")}) VALUES ${batch.map(() => rowPlaceholders).join(", ")}
+      `INSERT INTO ${table} (id, ${columns.join(", ")}) VALUES ${Array(batch.length).fill(rowPlaceholders).join(", ")}
        ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join(", ")}`,
-      parameters,
+      listParameters(batch),
     );
   }
   await transaction.writeRows(

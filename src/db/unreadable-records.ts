@@ -8,7 +8,7 @@ export async function listUnreadableRecords(reader: Reader): Promise<ReceivedRec
     "SELECT id, type, updatedAt, deletedAt, payload, ciphertext FROM unreadable_records WHERE isDirty = 0",
   );
   return rows.map(({ payload, ciphertext, ...header }) =>
-    ciphertext === null ? { ...header, payload } : { ...header, ciphertext },
+    ciphertext === null ? { ...header, fields: JSON.parse(payload ?? "{}") } : { ...header, ciphertext },
   );
 }
 
@@ -30,8 +30,8 @@ export async function storeUnreadableRecords(
         record.type,
         record.updatedAt,
         record.deletedAt,
-        "payload" in record ? record.payload : null,
-        "ciphertext" in record ? record.ciphertext : null,
+        record.fields ? JSON.stringify(record.fields) : null,
+        record.ciphertext ?? null,
       ],
     );
   }

@@ -1,6 +1,7 @@
 import removeAccents from "remove-accents";
 
-const NON_ASCII_RUN = /[^\0-\x7f]+/g;
+// Everything but printable ASCII, so line breaks and tabs too.
+const NON_ASCII_RUN = /[^ -~]+/g;
 
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible formatting characters.
 // Other combining marks, such as Devanagari vowels and Japanese voicing marks, distinguish words.
@@ -14,17 +15,24 @@ function foldNonAsciiText(text: string): string {
     .replaceAll("ß", "ss")
     .replaceAll("ς", "σ")
     .replace(/[‘’‚ʼ]/g, "'")
-    .replace(/[“”„]/g, '"');
+    .replace(/[“”„]/g, '"')
+    .replace(/\s/g, " ");
+}
+
+// In Latin scripts nearly every run is one accented letter, and a sync or restore folds thousands of notes.
+const foldedCharacters = new Map<string, string>();
+
+function foldNonAsciiRun(run: string): string {
+  if (run.length > 1) return foldNonAsciiText(run);
+  const foldedText = foldedCharacters.get(run) ?? foldNonAsciiText(run);
+  foldedCharacters.set(run, foldedText);
+  return foldedText;
 }
 
 /** Folds case, accents, curly quotes and white space, so that text and queries compare by substring. */
 export function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFC")
-    .replace(NON_ASCII_RUN, foldNonAsciiText)
-    .toLowerCase()
-    .replace(/\s{2,}|[^\S ]/g, " ")
-    .trim();
+  const foldedText = text.normalize("NFC").replace(NON_ASCII_RUN, foldNonAsciiRun).toLowerCase().trim();
+  return foldedText.includes("  ") ? foldedText.replace(/ +/g, " ") : foldedText;
 }
 
 const SNIPPET_LEAD_LENGTH = 22;

@@ -7,13 +7,20 @@ export interface RecordHeader {
   deletedAt: number | null;
 }
 
-export interface PlainRecord extends RecordHeader {
+export interface OutgoingRecord extends RecordHeader {
   /** The synced fields as JSON text, or null in a tombstone. */
   payload: string | null;
 }
 
-export interface UndecryptableRecord extends RecordHeader {
+interface DecryptedRecord extends RecordHeader {
+  /** Not yet validated. Null in a tombstone. */
+  fields: Record<string, unknown> | null;
+  ciphertext?: undefined;
+}
+
+interface UndecryptableRecord extends RecordHeader {
+  fields?: undefined;
   ciphertext: string;
 }
 
-export type ReceivedRecord = PlainRecord | UndecryptableRecord;
+export type ReceivedRecord = DecryptedRecord | UndecryptableRecord;

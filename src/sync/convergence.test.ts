@@ -140,6 +140,6 @@ it("converges on the newest write through edits, deletions, skewed clocks, lost 
         expect(journal.places).toContainEqual(expect.objectContaining({ id: date.placeId, deletedAt: null }));
       }
     }),
-    { seed: 20270108, numRuns: Number(process.env.RUNS ?? 40) },
+    { seed: 20270108, numRuns: 40 },
   );
 });

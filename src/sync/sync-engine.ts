@@ -47,6 +47,7 @@ export function createSyncEngine(services: SyncServices, database: Database): Sy
   async function resumeSession(): Promise<void> {
     const storedSession = await findSession(database);
     if (!storedSession) {
+      stopScheduler();
       await database.runTransaction(purgeGuestRows);
       // The iOS keychain outlives an uninstall.
       await secureStore.deleteSecret(SESSION_TOKEN_NAME);

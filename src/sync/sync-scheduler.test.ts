@@ -72,7 +72,7 @@ describe("automatic sync", () => {
     await tablet.runWrite(writeSetting, APPEARANCE_SETTING, "dark");
     await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS - 1);
 
-    expect(server.requests).toEqual([]);
+    expect(listRequests(tablet, "/sync/")).toEqual([]);
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { selectStoredMedia, type StoredMedia } from "@/db/media";
-import { listAwaitedMedia, listIncompleteMedia, setSyncState } from "@/db/media-backup";
+import { listIncompleteMedia, setSyncState } from "@/db/media-backup";
 import { readUnsyncedCounts } from "@/db/unsynced-counts";
 import { splitIntoBatches } from "@/domain/batches";
 import { MEDIA_VARIANTS, PATH_COLUMNS } from "@/domain/media-paths";
@@ -12,10 +12,8 @@ import { affectsAllTransfers, lookUpRemoteFiles } from "./remote-files";
 const THUMBNAIL_BATCH_SIZE = 8;
 
 /** Also records which items other devices have backed up. One failed file rejects only after the others. */
-export async function downloadThumbnails(session: SyncSession): Promise<void> {
+export async function downloadThumbnails(session: SyncSession, items: StoredMedia[]): Promise<void> {
   const { database, signal } = session;
-  const items = await listAwaitedMedia(database);
-  if (items.length === 0) return;
   const isOnServer = await lookUpRemoteFiles(session, items);
   const backedUpItems = items.filter((media) => isOnServer(media, "original"));
   await database.runTransaction((transaction) => setSyncState(transaction, backedUpItems, "synced"));

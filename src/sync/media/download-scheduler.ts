@@ -1,3 +1,4 @@
+import { listAwaitedMedia } from "@/db/media-backup";
 import { ApiError } from "@/services/api-errors";
 import { createObservable, type Observable } from "@/services/observable";
 
@@ -29,11 +30,20 @@ interface ActiveDownload {
 export function createDownloadScheduler(session: SyncSession): DownloadScheduler {
   const retryTimer = createRetryTimer(() => runThumbnailDownloads(), session.signal);
   const activeDownloads = new Map<string, ActiveDownload>();
+  let awaitedKeys = new Set<string>();
 
-  const runThumbnailDownloads = serializeTask(async (): Promise<void> => {
-    if (retryTimer.isPending() || !session.services.isOnline.getValue()) return;
-    await downloadThumbnails(session).then(retryTimer.resetBackoff, retryTimer.scheduleRetry);
-  });
+  /** Nothing announces another device's upload, so missing files are polled with a backoff that a new item resets. */
+  async function pollAwaitedMedia(): Promise<void> {
+    const items = await listAwaitedMedia(session.database);
+    if (items.some(({ remoteKey }) => !awaitedKeys.has(remoteKey))) retryTimer.resetBackoff();
+    awaitedKeys = new Set(items.map(({ remoteKey }) => remoteKey));
+    if (items.length === 0 || retryTimer.isPending() || !session.services.isOnline.getValue()) return;
+    await downloadThumbnails(session, items);
+    retryTimer.scheduleRetry();
+  }
+  const runThumbnailDownloads = serializeTask((): Promise<void> =>
+    pollAwaitedMedia().catch(retryTimer.scheduleRetry),
+  );
 
   function classifyDownloadFailure(error: unknown): DownloadResult {
     const httpStatus = error instanceof ApiError ? error.status : null;

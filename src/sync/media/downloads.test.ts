@@ -7,6 +7,7 @@ import {
   createSyncDevice,
   dropConnection,
   interceptNextRequest,
+  listRequests,
   runBeforeNextResponse,
   syncDevices,
   UPLOAD_URL,
@@ -19,7 +20,9 @@ import { setMediaVaulted } from "@/crypto/vault-moves";
 import { selectStoredMedia } from "@/db/media";
 import { readMediaBackupCounts } from "@/db/media-backup";
 import { updateRecord } from "@/db/records";
+import { writeSetting } from "@/db/settings";
 import { MINUTE_MS } from "@/domain/local-time";
+import { MEDIA_BACKUP_SETTING } from "@/domain/media-backup";
 
 async function readMediaRow({ database }, mediaId) {
   const [media] = await selectStoredMedia(database, "WHERE id = ?", [mediaId]);
@@ -45,6 +48,16 @@ describe("another device", () => {
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(await readMediaBytes(tablet, photo.id, "thumbnail")).toEqual(photo.thumbnail);
+  });
+
+  it("asks less and less often for an item that is not backed up", async () => {
+    const { phone, tablet } = await createPairWithPhoto();
+    await phone.runWrite(writeSetting, MEDIA_BACKUP_SETTING, false);
+    await syncDevices(phone, tablet);
+
+    await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
+
+    expect(listRequests(tablet, "/media/").length).toBeLessThan(25);
   });
 
   it("downloads an original of several chunks once for two callers", async () => {

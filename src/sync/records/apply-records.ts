@@ -22,15 +22,10 @@ type WriteHook<Table extends SyncedTable> = (
 const BEFORE_WRITE_HOOKS: { [Table in SyncedTable]?: WriteHook<Table> } = { media: prepareMediaKeyChanges };
 
 /** The server's copy wins a tie. A clean local version with the same `updatedAt` already is that copy. */
-function replacesLocalVersion(record: ReceivedRecord, localVersion: LocalVersion | undefined): boolean {
-  if (!localVersion) return true;
+function replacesLocalVersion(record: ReceivedRecord, localVersion: LocalVersion): boolean {
   return localVersion.isDirty
     ? record.updatedAt >= localVersion.updatedAt
     : record.updatedAt > localVersion.updatedAt;
-}
-
-function isTombstone(record: ReceivedRecord): boolean {
-  return "payload" in record && record.payload === null;
 }
 
 async function storeSupersededDeletions(
@@ -68,17 +63,20 @@ async function applyRecordsOfType(
   const localVersions = await readLocalVersions(transaction, table ?? "unreadable_records", ids);
   if (table === "profiles") await storeSupersededDeletions(transaction, records, localVersions);
 
-  const newRecords = records.filter((record) => replacesLocalVersion(record, localVersions.get(record.id)));
-  const contentRecords = newRecords.filter((record) => !isTombstone(record));
-  await storeTombstones(transaction, type, newRecords.filter(isTombstone));
+  const tombstones: ReceivedRecord[] = [];
+  const contentRecords: ReceivedRecord[] = [];
+  for (const record of records) {
+    const localVersion = localVersions.get(record.id);
+    if (localVersion && !replacesLocalVersion(record, localVersion)) continue;
+    (record.fields === null ? tombstones : contentRecords).push(record);
+  }
+
+  await storeTombstones(transaction, type, tombstones);
   const unreadableRecords = table
     ? await writeValidRecords(transaction, table, contentRecords)
     : contentRecords;
-  return (
-    newRecords.length -
-    unreadableRecords.length +
-    (await storeUnreadableRecords(transaction, unreadableRecords))
-  );
+  const writtenCount = tombstones.length + contentRecords.length - unreadableRecords.length;
+  return writtenCount + (await storeUnreadableRecords(transaction, unreadableRecords));
 }
 
 /** Merges the server's `records` into the journal, and returns how many of them were new to this device. */

@@ -4,7 +4,15 @@ import type { RecordVersion } from "@/db/record-versions";
 import { FIELD_SCHEMAS, type FieldsByTable, type SyncedTable } from "@/db/synced-tables";
 import type { ReceivedRecord } from "@/domain/sync-record";
 
-const SCHEMAS: { [Table in SyncedTable]: z.ZodType<FieldsByTable[Table]> } = FIELD_SCHEMAS;
+type Schemas = { [Table in SyncedTable]: z.ZodType<FieldsByTable[Table]> };
+
+const SCHEMAS: Schemas = FIELD_SCHEMAS;
+const compiledSchemas: Partial<Schemas> = {};
+
+/** A compiled schema parses about three times as fast. Compiling on first use keeps its cost out of the launch. */
+function getCompiledSchema<Table extends SyncedTable>(table: Table): z.ZodType<FieldsByTable[Table]> {
+  return (compiledSchemas[table] ??= z.compile(SCHEMAS[table]));
+}
 
 interface ParsedRecords<Table extends SyncedTable> {
   versions: RecordVersion<Table>[];
@@ -12,34 +20,13 @@ interface ParsedRecords<Table extends SyncedTable> {
 }
 
 function serializeUnknownFields(receivedFields: Record<string, unknown>, knownFields: object): string | null {
-  let unknownFields: object | null = null;
+  let unknownFields: Record<string, unknown> | null = null;
   for (const name in receivedFields) {
-    if (!(name in knownFields))
-      unknownFields = Object.assign(unknownFields ?? {}, { [name]: receivedFields[name] });
+    if (name in knownFields) continue;
+    unknownFields ??= {};
+    unknownFields[name] = receivedFields[name];
   }
   return unknownFields && JSON.stringify(unknownFields);
-}
-
-/** Returns null when `record` has no payload that is valid JSON and satisfies `schema`. */
-function parseRecord<Table extends SyncedTable>(
-  schema: z.ZodType<FieldsByTable[Table]>,
-  record: ReceivedRecord,
-): RecordVersion<Table> | null {
-  if (!("payload" in record) || record.payload === null) return null;
-  try {
-    const receivedFields: Record<string, unknown> = JSON.parse(record.payload);
-    const fields = schema.parse(receivedFields);
-    const { id, updatedAt, deletedAt } = record;
-    return {
-      id,
-      updatedAt,
-      deletedAt,
-      fields,
-      unknownFields: serializeUnknownFields(receivedFields, fields),
-    };
-  } catch {
-    return null;
-  }
 }
 
 /** Separates the records that are valid for `table` in this app version from the others. */
@@ -47,12 +34,18 @@ export function parseRecords<Table extends SyncedTable>(
   table: Table,
   records: ReceivedRecord[],
 ): ParsedRecords<Table> {
-  const schema = z.compile(SCHEMAS[table]);
-  const result: ParsedRecords<Table> = { versions: [], unreadableRecords: [] };
+  const schema = getCompiledSchema(table);
+  const versions: RecordVersion<Table>[] = [];
+  const unreadableRecords: ReceivedRecord[] = [];
   for (const record of records) {
-    const version = parseRecord<Table>(schema, record);
-    if (version) result.versions.push(version);
-    else result.unreadableRecords.push(record);
+    const { id, updatedAt, deletedAt, fields: receivedFields } = record;
+    const { data: fields } = schema.safeParse(receivedFields);
+    if (receivedFields && fields) {
+      const unknownFields = serializeUnknownFields(receivedFields, fields);
+      versions.push({ id, updatedAt, deletedAt, fields, unknownFields });
+    } else {
+      unreadableRecords.push(record);
+    }
   }
-  return result;
+  return { versions, unreadableRecords };
 }

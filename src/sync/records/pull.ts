@@ -20,10 +20,11 @@ async function storePages(transaction: Transaction, pages: PulledPage[]): Promis
 
   // A record that changes during the pull appears again on a later page.
   const recordsById = new Map<string, ReceivedRecord>();
-  for (const record of pages.flatMap((page) => page.records)) recordsById.set(record.id, record);
+  for (const { records, savedYears } of pages) {
+    for (const record of records) recordsById.set(record.id, record);
+    for (const savedYear of savedYears) await storeServerYear(transaction, savedYear);
+  }
   await applyRecords(transaction, [...recordsById.values()]);
-  for (const savedYear of pages.flatMap((page) => page.savedYears))
-    await storeServerYear(transaction, savedYear);
   await storeSyncPosition(transaction, lastPage);
   if (!lastPage.hasMore) {
     await reconcileDeletions(transaction);

@@ -5,7 +5,7 @@ import { clearDirtyFlags, listDirtyIds, readDirtyRecords, type RecordTable } fro
 import { readSyncPosition } from "@/db/sync-state";
 import { listDirtyYears, storeServerYear } from "@/db/wrapped-years";
 import { groupItems, splitIntoBatches } from "@/domain/batches";
-import type { PlainRecord } from "@/domain/sync-record";
+import type { OutgoingRecord } from "@/domain/sync-record";
 
 import { applyRecords } from "./apply-records";
 import { assertSameEpoch } from "./epoch";
@@ -17,16 +17,16 @@ type TablesById = Map<string, RecordTable>;
 const MAX_BODY_BYTES_PER_CODE_UNIT = 4;
 const MAX_RECORD_OVERHEAD_BYTES = 256;
 
-async function readBatch(reader: Reader, tablesById: TablesById, ids: string[]): Promise<PlainRecord[]> {
-  const records: PlainRecord[] = [];
+async function readBatch(reader: Reader, tablesById: TablesById, ids: string[]): Promise<OutgoingRecord[]> {
+  const records: OutgoingRecord[] = [];
   for (const [table, tableIds] of groupItems(ids, (id) => tablesById.get(id))) {
     if (table) records.push(...(await readDirtyRecords(reader, table, tableIds)));
   }
   return records;
 }
 
-function* splitByBodySize(records: PlainRecord[]): Generator<PlainRecord[]> {
-  let batch: PlainRecord[] = [];
+function* splitByBodySize(records: OutgoingRecord[]): Generator<OutgoingRecord[]> {
+  let batch: OutgoingRecord[] = [];
   let batchByteCount = 0;
   for (const record of records) {
     const byteCount =
@@ -45,7 +45,7 @@ function* splitByBodySize(records: PlainRecord[]): Generator<PlainRecord[]> {
 async function pushBatch(
   { database, remoteJournal }: RecordSyncContext,
   tablesById: TablesById,
-  records: PlainRecord[],
+  records: OutgoingRecord[],
 ): Promise<number> {
   const result = await remoteJournal.pushRecords(records);
   const acceptedIds = new Set(result.acceptedIds);

@@ -9,7 +9,7 @@ import {
 import { decryptRecord, decryptYear, encryptRecord, encryptYear } from "@/crypto/record-encryption";
 import type { SyncPosition } from "@/db/sync-state";
 import type { SavedYear } from "@/db/wrapped-years";
-import type { PlainRecord, ReceivedRecord } from "@/domain/sync-record";
+import type { OutgoingRecord, ReceivedRecord } from "@/domain/sync-record";
 import type { ApiClient, ApiRequest } from "@/services/api-client";
 import { ApiError, hasErrorCode } from "@/services/api-errors";
 import type { AesKey } from "@/services/cipher";
@@ -34,7 +34,7 @@ export interface PushResult {
 /** The server's copy of the journal, in plaintext. */
 export interface RemoteJournal {
   pullPage(position: SyncPosition): Promise<PulledPage>;
-  pushRecords(records: PlainRecord[]): Promise<PushResult>;
+  pushRecords(records: OutgoingRecord[]): Promise<PushResult>;
   /** Returns the copy to keep, which is the server's when it already has a readable one. */
   saveYear(savedYear: SavedYear): Promise<SavedYear>;
 }

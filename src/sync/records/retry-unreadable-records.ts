@@ -9,7 +9,9 @@ import { applyRecords } from "./apply-records";
 export async function retryUnreadableRecords(database: Database, recordKey: AesKey): Promise<void> {
   const storedRecords = await listUnreadableRecords(database);
   const records = await Promise.all(
-    storedRecords.map((record) => ("ciphertext" in record ? decryptRecord(recordKey, record) : record)),
+    storedRecords.map((record) =>
+      record.ciphertext === undefined ? record : decryptRecord(recordKey, record),
+    ),
   );
   await database.runTransaction((transaction) => applyRecords(transaction, records));
 }
