@@ -17,6 +17,7 @@ import { addDemoMedia } from "./demo-media";
 import { DEMO_PEOPLE, type DemoPerson } from "./demo-people";
 import { addDemoReminders } from "./demo-reminders";
 import { getDemoTime } from "./demo-time";
+import { loadWrappedEdgeCases } from "./demo-wrapped";
 
 async function addDemoPerson(
   transaction: Transaction,
@@ -75,5 +76,6 @@ async function skipOnboarding(services: Services): Promise<void> {
 
 export function registerDemoActions(services: Services): void {
   addPreviewAction("Load demo journal", () => loadDemoJournal(services));
+  addPreviewAction("Load Wrapped edge cases", () => loadWrappedEdgeCases(services));
   addPreviewAction("Skip onboarding", () => skipOnboarding(services));
 }

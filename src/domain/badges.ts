@@ -6,7 +6,7 @@ export type BadgeGroup = (typeof BADGE_GROUPS)[number];
 /** A number measured over the journal. Only done, undeleted dates count. A sign is 1 once it has a date. */
 export type BadgeMetric = ZodiacSign | CountMetric;
 
-export type CountMetric =
+type CountMetric =
   | "dateCount"
   | "profileCount"
   | "placeCount"

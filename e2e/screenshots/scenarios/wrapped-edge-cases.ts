@@ -14,7 +14,6 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapButton("Close Wrapped");
 
   await app.runPreviewAction("Load Wrapped edge cases");
-  await app.openPath("/settings/wrapped");
   for (const prefix of ["300-dates", "one-date", "no-dates"]) {
     await app.tapButton(/Ready to unwrap/);
     await captureStory(app, captureScreen, prefix);

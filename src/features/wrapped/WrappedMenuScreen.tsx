@@ -65,9 +65,7 @@ function PastYearCard({ year, savedAt }: PastYear): ReactNode {
       label={`${year}, ${overline}`}
       overline={overline}
       message={
-        savedAt === null
-          ? "Opening saves it for good, so add any missing dates first."
-          : "Just as you first saw it."
+        savedAt === null ? "Opening saves it for good, so add any missing dates first." : "Yours to replay."
       }
       onPress={() => router.push(`/wrapped/${year}`)}
     />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BarChart, type BarChartRenderBarProps, type CartesianChartTheme } from "react-native-chart-kit/v2";
 import Animated, { useAnimatedProps } from "react-native-reanimated";
-import { Rect, Text } from "react-native-svg";
+import { G, Rect, Text } from "react-native-svg";
 
 import { Reveal, useEntranceProgress } from "@/components/Reveal";
 import { formatMonth } from "@/domain/date-format";
@@ -10,6 +10,7 @@ import { getChartAxisMax } from "@/domain/wrapped-story";
 import { PHOTO_COLORS } from "@/theme/colors";
 import { FONT_FAMILIES } from "@/theme/typography";
 
+const AnimatedGroup = Animated.createAnimatedComponent(G);
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 const COLOR = PHOTO_COLORS.text;
@@ -64,14 +65,15 @@ export function MonthChart({ dateCountsByMonth, width, height }: MonthChartProps
 function MonthBar({ bar, isHighest }: { bar: BarChartRenderBarProps["bar"]; isHighest: boolean }): ReactNode {
   const { x, y, width, height, baselineY, value, dataIndex } = bar;
   const progress = useEntranceProgress(350 + dataIndex * 50, 700);
-  const animatedProps = useAnimatedProps(() => {
+  const labelProps = useAnimatedProps(() => ({ opacity: progress.get() ** 8 }));
+  const barProps = useAnimatedProps(() => {
     const currentHeight = Math.max(MIN_BAR_HEIGHT, height * progress.get());
     return { y: baselineY - currentHeight, height: currentHeight };
   });
   return (
     <>
       <AnimatedRect
-        animatedProps={animatedProps}
+        animatedProps={barProps}
         x={x}
         width={width}
         rx={Math.min(width, Math.max(MIN_BAR_HEIGHT, height)) / 2}
@@ -79,16 +81,18 @@ function MonthBar({ bar, isHighest }: { bar: BarChartRenderBarProps["bar"]; isHi
         fillOpacity={isHighest ? 1 : 0.38}
       />
       {value > 0 && (
-        <Text
-          x={x + width / 2}
-          y={y - 8}
-          textAnchor="middle"
-          fill={COLOR}
-          fontFamily={FONT_FAMILIES[isHighest ? "bold" : "regular"]}
-          fontSize={LABEL_SIZE}
-        >
-          {value}
-        </Text>
+        <AnimatedGroup animatedProps={labelProps}>
+          <Text
+            x={x + width / 2}
+            y={y - 8}
+            textAnchor="middle"
+            fill={COLOR}
+            fontFamily={FONT_FAMILIES[isHighest ? "bold" : "regular"]}
+            fontSize={LABEL_SIZE}
+          >
+            {value}
+          </Text>
+        </AnimatedGroup>
       )}
     </>
   );

@@ -71,7 +71,7 @@ export function OpeningPage({ story }: PageProps): ReactNode {
 function OrbitingSphere({ sphere, delayMs }: { sphere: Sphere; delayMs: number }): ReactNode {
   const { scale } = useStoryLayout();
   const { icon, colors, size, orbitRadius, angle } = sphere;
-  const sweepAngle = orbitRadius === INNER_RADIUS ? 150 : -80;
+  const sweepAngle = orbitRadius === INNER_RADIUS ? 70 : -50;
   const progress = useEntranceProgress(0, 4500);
   const position = useAnimatedStyle(() => {
     const radians = ((angle - sweepAngle * (1 - progress.get())) * Math.PI) / 180;

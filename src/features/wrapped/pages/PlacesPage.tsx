@@ -17,7 +17,7 @@ import { StoryText } from "../story/StoryText";
 const { accent, background } = STORY_THEMES.places;
 const PIN_COLUMN_WIDTH = 76;
 const MAX_ONE_LINE_LENGTH = 20;
-const MIN_ROW_HEIGHT = 66;
+const TWO_LINE_ROW_HEIGHT = 68;
 const RING_SIZES = [170, 240, 310];
 
 function describePlaces({ placeCount, topPlaces }: WrappedStory): string {
@@ -92,8 +92,9 @@ function createRoutePath(rowCount: number, rowHeight: number, leftX: number, rig
 
 function PlaceRoute({ places }: { places: PlaceTexts[] }): ReactNode {
   const { scale, columnWidth } = useStoryLayout();
+  const minRowHeight = places.some(({ name }) => name.length > MAX_ONE_LINE_LENGTH) ? TWO_LINE_ROW_HEIGHT : 0;
   const rowHeight =
-    Math.max(MIN_ROW_HEIGHT, 88 * scale) * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+    Math.max(minRowHeight, 88 * scale) * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const pinX = (PIN_COLUMN_WIDTH * scale) / 2;
   return (
     <View>

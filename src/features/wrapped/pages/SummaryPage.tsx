@@ -15,11 +15,17 @@ export function SummaryPage({ story }: PageProps): ReactNode {
           message: "Here's to what comes next.",
         };
   return (
-    <StoryPage headline={<Headline {...texts} />}>
+    <StoryPage
+      headline={
+        <>
+          <Headline {...texts} />
+          <Confetti />
+        </>
+      }
+    >
       <Reveal delayMs={300}>
         <SummaryTiles payload={story} />
       </Reveal>
-      {story.dateCount > 0 && <Confetti />}
     </StoryPage>
   );
 }

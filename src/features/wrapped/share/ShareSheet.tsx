@@ -61,7 +61,10 @@ export function ShareSheet({ story, onClose }: { story: WrappedStory; onClose():
         aria-label={`Preview of your year in numbers, ${showsPeople ? "with" : "without"} names and faces`}
         style={[styles.preview, { width: cardWidth * previewScale, height: previewHeight }]}
       >
-        <View aria-hidden style={{ transform: [{ scale: previewScale }] }}>
+        <View
+          aria-hidden
+          style={{ width: cardWidth, height: cardHeight, transform: [{ scale: previewScale }] }}
+        >
           <ShareCard
             ref={cardRef}
             story={story}

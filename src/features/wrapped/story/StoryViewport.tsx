@@ -1,9 +1,11 @@
 import { type ReactNode, useMemo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 
 import { useScreenPadding } from "@/components/use-screen-padding";
 import type { StoryPageId } from "@/domain/wrapped-story";
+import { useServices } from "@/services/services-context";
 import { SPACING } from "@/theme/layout";
 
 import { calculateStoryLayout, StoryLayoutContext } from "./story-layout";
@@ -20,6 +22,8 @@ interface StoryViewportProps {
 const TOUCH_SLOP = 14;
 const MIN_SWIPE_DISTANCE = 40;
 const MIN_HOLD_DURATION_MS = 250;
+/** A tap this soon after a scroll event only stops the scroll. */
+const SCROLL_TAP_TIMEOUT_MS = 300;
 
 /** Scrolls a page that overflows. A tap on the left third or a swipe to the right goes back; the others go forward. */
 export function StoryViewport({
@@ -31,6 +35,8 @@ export function StoryViewport({
   children,
 }: StoryViewportProps): ReactNode {
   const { width, height } = useWindowDimensions();
+  const { clock } = useServices();
+  const lastScrollTime = useSharedValue(0);
   const paddingHorizontal = useScreenPadding().horizontal;
   const layout = useMemo(
     () => calculateStoryLayout(width - 2 * paddingHorizontal, height),
@@ -55,7 +61,11 @@ export function StoryViewport({
     .withTestId("story-tap")
     .runOnJS(true)
     .maxDistance(TOUCH_SLOP)
-    .onStart(({ x }) => (x < width / 3 ? onPrevious() : onNext()));
+    .onStart(({ x }) => {
+      if (clock.now() - lastScrollTime.get() < SCROLL_TAP_TIMEOUT_MS) return;
+      if (x < width / 3) onPrevious();
+      else onNext();
+    });
 
   return (
     <GestureDetector gesture={Gesture.Race(swipe, hold, tap)} touchAction="pan-y">
@@ -63,6 +73,8 @@ export function StoryViewport({
         <ScrollView
           key={pageId}
           alwaysBounceVertical={false}
+          scrollEventThrottle={50}
+          onScroll={() => lastScrollTime.set(clock.now())}
           onScrollBeginDrag={onScrollStart}
           contentContainerStyle={[styles.content, { paddingHorizontal }]}
         >
