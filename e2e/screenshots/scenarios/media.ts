@@ -39,13 +39,13 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("no-matches");
   await app.tapButton("Show everything");
 
-  await app.tapButton("Add photos or videos");
-  await captureScreen("add-menu");
-  await app.tapButton("Close");
   await addFromLibrary("bad files");
   await app.findByRole("button", "OK").waitFor();
   await captureScreen("import-failures");
   await app.tapButton("OK");
+  await app.tapButton("Add photos or videos");
+  await captureScreen("add-menu");
+  await app.tapButton("Close");
   await app.selectPreviewOption("Photo encoding", "slow");
   await addFromLibrary("portraits");
   await app.findByRole("heading", /^Adding [3-9]/).waitFor();

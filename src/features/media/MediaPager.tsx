@@ -1,13 +1,18 @@
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useCallback, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 import { Carousel, type CarouselPanGesture, type CarouselRef } from "react-native-reanimated-carousel";
+import { scheduleOnRN } from "react-native-worklets";
 
 import type { Size } from "@/domain/image-size";
 import type { MediaItem } from "@/domain/media";
 
+export interface PagerHandle {
+  jumpToIndex(index: number): void;
+}
+
 interface MediaPagerProps<Item extends MediaItem> {
-  ref?: Ref<CarouselRef>;
+  ref?: Ref<PagerHandle>;
   items: Item[];
   /** The page to show when the pager mounts, is resized, or gains or loses items. */
   index: number;
@@ -19,12 +24,8 @@ interface MediaPagerProps<Item extends MediaItem> {
 }
 
 const PAGE_ANIMATION = { type: "timing", duration: 240 } as const;
-
-/** Leaves vertical drags and two-finger gestures to the scroll view around the pager and the photo inside it. */
-function configureSwipe(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-10, 10]).failOffsetY([-20, 20]).maxPointers(1);
-  gesture.config.touchAction = "pan-y";
-}
+/** In points per second. A slower finger counts as resting. */
+const MAX_RESTING_VELOCITY = 100;
 
 /** Horizontal pages that fill the parent. Only the current page and its neighbours are mounted. */
 export function MediaPager<Item extends MediaItem>({
@@ -38,6 +39,28 @@ export function MediaPager<Item extends MediaItem>({
   onIndexChange,
 }: MediaPagerProps<Item>): ReactNode {
   const [{ width, height }, setSize] = useState<Size>(useWindowDimensions());
+  const carousel = useRef<CarouselRef>(null);
+  useImperativeHandle(ref, () => ({
+    jumpToIndex: (newIndex) => carousel.current?.scrollTo({ index: newIndex, animated: false }),
+  }));
+
+  const configureSwipe = useCallback(
+    (gesture: CarouselPanGesture) => {
+      // Vertical drags and two-finger gestures belong to the scroll view around the pager and the photo inside it.
+      gesture.activeOffsetX([-10, 10]).failOffsetY([-20, 20]).maxPointers(1);
+      gesture.config.touchAction = "pan-y";
+
+      // The carousel turns the page only for a finger that is still moving, however far it has dragged.
+      const turnPage = (isForward: boolean): void =>
+        isForward ? carousel.current?.next() : carousel.current?.prev();
+      gesture.onEnd(({ translationX, velocityX }) => {
+        "worklet";
+        const isResting = translationX * velocityX <= 0 && Math.abs(velocityX) < MAX_RESTING_VELOCITY;
+        if (isResting && Math.abs(translationX) > width / 2) scheduleOnRN(turnPage, translationX < 0);
+      });
+    },
+    [width],
+  );
 
   return (
     <View
@@ -47,7 +70,7 @@ export function MediaPager<Item extends MediaItem>({
     >
       <Carousel
         key={`${width}:${items.length}`}
-        ref={ref}
+        ref={carousel}
         data={items}
         keyExtractor={({ id }) => id}
         defaultIndex={index}

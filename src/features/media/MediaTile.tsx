@@ -53,7 +53,10 @@ export function MediaTile({
         color="textDisabled"
       />
       {thumbnail === undefined ? (
-        <StoredImage path={item.thumbnailUri} />
+        <StoredImage
+          path={item.thumbnailUri}
+          contentPosition={item.type === "screenshot" ? "top" : "center"}
+        />
       ) : (
         <View style={StyleSheet.absoluteFill}>{thumbnail}</View>
       )}

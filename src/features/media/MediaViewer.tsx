@@ -2,7 +2,6 @@ import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { CarouselRef } from "react-native-reanimated-carousel";
 
 import { useScreenPadding } from "@/components/use-screen-padding";
 import type { MediaItem } from "@/domain/media";
@@ -10,7 +9,7 @@ import { SPACING } from "@/theme/layout";
 import { MEDIA_COLORS } from "@/theme/media-colors";
 import { ColorSchemeContext } from "@/theme/theme-context";
 
-import { MediaPager } from "./MediaPager";
+import { MediaPager, type PagerHandle } from "./MediaPager";
 import { type Viewer, ViewerContext } from "./viewer-context";
 import { ViewerHeader } from "./ViewerHeader";
 
@@ -44,10 +43,10 @@ export function MediaViewer<Item extends MediaItem>({
 }: MediaViewerProps<Item>): ReactNode {
   const padding = useScreenPadding();
   const isFocused = useIsFocused();
-  const pager = useRef<CarouselRef>(null);
+  const pager = useRef<PagerHandle>(null);
   const [index, setIndex] = useCurrentIndex(items, initialId);
   const [zoomedId, setZoomedId] = useState<string | null>(null);
-  const [areBarsHidden, setAreBarsHidden] = useState(false);
+  const [immersiveId, setImmersiveId] = useState<string | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -60,13 +59,13 @@ export function MediaViewer<Item extends MediaItem>({
   if (!item) return <View style={[StyleSheet.absoluteFill, styles.viewer]} />;
 
   const isZoomed = zoomedId === item.id;
-  // Only a tap on a photo brings the bars back, so they stay on every other page.
-  const areBarsVisible = item.type === "video" || item.localUri === null || !areBarsHidden;
+  // The bars return on the next page, which may be a video or a message with no photo to tap.
+  const areBarsVisible = immersiveId !== item.id;
   const viewer: Viewer = {
     barInsets: { top: headerHeight, bottom: footerHeight },
     isZoomed,
     setIsZoomed: (isNowZoomed) => setZoomedId(isNowZoomed ? item.id : null),
-    toggleBars: () => setAreBarsHidden((wereHidden) => !wereHidden),
+    toggleBars: () => setImmersiveId(areBarsVisible ? item.id : null),
     closeViewer: onClose,
   };
 
@@ -74,10 +73,11 @@ export function MediaViewer<Item extends MediaItem>({
     if (newIndex === index) return;
     setIndex(newIndex);
     setZoomedId(null);
+    setImmersiveId(null);
   }
 
   function showIndex(newIndex: number): void {
-    pager.current?.scrollTo({ index: newIndex, animated: false });
+    pager.current?.jumpToIndex(newIndex);
     handleIndexChange(newIndex);
   }
 

@@ -1,5 +1,12 @@
 import { type ReactNode, useRef, useState } from "react";
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { Pagination } from "react-native-reanimated-carousel";
 
@@ -20,6 +27,8 @@ import { StoredImage } from "./StoredImage";
 import { useAddMedia } from "./use-add-media";
 
 const MAX_DOT_COUNT = 8;
+/** A tall photo is cropped mostly at the bottom, because faces are near the top. */
+const PHOTO_POSITION = { top: "25%", left: "50%" };
 
 interface ProfilePhotoHeaderProps {
   person: PortraitSubject;
@@ -28,6 +37,7 @@ interface ProfilePhotoHeaderProps {
 
 export function ProfilePhotoHeader({ person, style }: ProfilePhotoHeaderProps): ReactNode {
   const { data: profileMedia } = useProfileMediaQuery(person.id);
+  const { height: windowHeight } = useWindowDimensions();
   const addMedia = useAddMedia(person.id);
   const photos = profileMedia ? filterMedia(profileMedia, "header") : [];
 
@@ -36,7 +46,11 @@ export function ProfilePhotoHeader({ person, style }: ProfilePhotoHeaderProps): 
       {photos.length > 0 ? (
         <PhotoCarousel key={profileMedia?.coverMediaId} photos={photos} />
       ) : (
-        <Portrait person={person} initialFontSize={88} style={[StyleSheet.absoluteFill, styles.portrait]} />
+        <Portrait
+          person={person}
+          initialFontSize={Math.round(windowHeight / 9)}
+          style={[StyleSheet.absoluteFill, styles.portrait]}
+        />
       )}
       {profileMedia && photos.length === 0 && (
         // The gradient behind the button is light in both themes.
@@ -81,8 +95,8 @@ function PhotoCarousel({ photos }: { photos: MediaItem[] }): ReactNode {
             onPress={() => !isSwiping.current && openViewer(photo, { filter: "header" })}
             style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressedPhoto]}
           >
-            <StoredImage path={photo.thumbnailUri} />
-            {photoIndex === index && <StoredImage path={photo.localUri} />}
+            <StoredImage path={photo.thumbnailUri} contentPosition={PHOTO_POSITION} />
+            {photoIndex === index && <StoredImage path={photo.localUri} contentPosition={PHOTO_POSITION} />}
           </Pressable>
         )}
       />

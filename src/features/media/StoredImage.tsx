@@ -1,17 +1,16 @@
-import { Image, type ImageContentFit } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { useServices } from "@/services/services-context";
 
-interface StoredImageProps {
+interface StoredImageProps extends Pick<ImageProps, "contentFit" | "contentPosition"> {
   /** Relative to the documents directory. Null renders nothing. */
   path: string | null;
-  contentFit?: ImageContentFit;
 }
 
 /** A decorative image that fills its parent. */
-export function StoredImage({ path, contentFit }: StoredImageProps): ReactNode {
+export function StoredImage({ path, ...imageProps }: StoredImageProps): ReactNode {
   const { fileStore } = useServices();
   if (path === null) return null;
   return (
@@ -20,7 +19,7 @@ export function StoredImage({ path, contentFit }: StoredImageProps): ReactNode {
       alt=""
       source={{ uri: fileStore.getDocumentUri(path) }}
       recyclingKey={path}
-      contentFit={contentFit}
+      {...imageProps}
       cachePolicy="memory"
       draggable={false}
       style={StyleSheet.absoluteFill}

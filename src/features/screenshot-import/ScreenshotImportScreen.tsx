@@ -72,25 +72,31 @@ export function ScreenshotImportScreen(): ReactNode {
     );
   }
 
-  const { error } = reading;
   return (
     <ScreenContainer
-      header={<ScreenHeader navigation="close" overline="Someone new" title="From a screenshot" />}
+      header={<ScreenHeader navigation="close" overline="Someone new" title="New profile" />}
+      footer={
+        <>
+          <Button
+            icon="images-outline"
+            label={reading.isPending ? "Reading…" : "Choose screenshot"}
+            isLoading={reading.isPending}
+            onPress={reading.mutate}
+          />
+          <Button
+            variant="plain"
+            label="Start with a blank profile"
+            onPress={() => router.replace("/profiles/new")}
+          />
+        </>
+      }
     >
-      {error && <Notice isError message={getImportErrorMessage(error)} />}
+      {reading.error && <Notice isError message={getImportErrorMessage(reading.error)} />}
       <EmptyState
         illustration={<ScreenshotIllustration />}
-        title="Start from their Instagram"
-        message="Choose a screenshot of the top of their profile. Their name and handle are read right on this device."
-      >
-        <Button
-          icon="images-outline"
-          label={reading.isPending ? "Reading…" : "Choose screenshot"}
-          isLoading={reading.isPending}
-          onPress={reading.mutate}
-        />
-        <Button variant="plain" label="Type it in instead" onPress={() => router.replace("/profiles/new")} />
-      </EmptyState>
+        title="Start from Instagram"
+        message="Choose a screenshot of their profile. Their name and handle are read right on this device."
+      />
     </ScreenContainer>
   );
 }

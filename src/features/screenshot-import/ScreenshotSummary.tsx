@@ -6,6 +6,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { confirmAction } from "@/components/ConfirmationHost";
 import { IconButton } from "@/components/IconButton";
+import { joinDetails } from "@/domain/text-format";
 import { RADII, SPACING } from "@/theme/layout";
 
 import type { ReadScreenshot } from "./read-screenshot";
@@ -17,9 +18,11 @@ interface ScreenshotSummaryProps {
 
 /** Shows the top of the screenshot, so that the user can check the fields against it. */
 export function ScreenshotSummary({
-  screenshot: { name, media },
+  screenshot: { name, handle, media },
   onStartOver,
 }: ScreenshotSummaryProps): ReactNode {
+  const readDetails = joinDetails([name, handle && `@${handle}`]);
+
   async function confirmStartOver(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: "Use another screenshot?",
@@ -44,10 +47,8 @@ export function ScreenshotSummary({
           <AppText variant="subheading">
             {name === null ? "Couldn't read name" : "Does this look right?"}
           </AppText>
-          <AppText variant="caption">
-            {name === null ? "Type it in below." : "Change anything below."} The screenshot is saved with the
-            profile.
-          </AppText>
+          {name === null && <AppText variant="caption">You can type it below.</AppText>}
+          {readDetails !== "" && <AppText variant="caption">{readDetails}</AppText>}
         </View>
         <IconButton
           variant="filled"

@@ -1,14 +1,13 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
 import { navigateBack } from "@/components/navigate-back";
 import { useScreenPadding } from "@/components/use-screen-padding";
 import { RADII, SPACING } from "@/theme/layout";
 import { MEDIA_COLORS } from "@/theme/media-colors";
-import { createThemedStyles } from "@/theme/theme-context";
 
 interface CameraLayoutProps {
   /** Shown after the close button. */
@@ -19,7 +18,6 @@ interface CameraLayoutProps {
 
 /** `children`, a camera or a player, are unmounted while another screen covers this one. */
 export function CameraLayout({ header, footer, children }: CameraLayoutProps): ReactNode {
-  const styles = useStyles();
   const padding = useScreenPadding();
   const isFocused = useIsFocused();
   return (
@@ -35,7 +33,7 @@ export function CameraLayout({ header, footer, children }: CameraLayoutProps): R
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   screen: { flex: 1, gap: SPACING.md, backgroundColor: MEDIA_COLORS.backdrop },
   header: {
     flexDirection: "row",
@@ -44,7 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     minHeight: 52,
   },
-  frame: { flex: 1, overflow: "hidden", borderRadius: RADII.card, backgroundColor: colors.surface },
+  frame: { flex: 1, overflow: "hidden", borderRadius: RADII.card },
   footer: {
     width: "100%",
     maxWidth: 440,
@@ -52,4 +50,4 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.screenEdge,
   },
-}));
+});

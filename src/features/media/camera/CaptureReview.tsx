@@ -3,6 +3,7 @@ import { Image } from "expo-image";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { navigateBack } from "@/components/navigate-back";
@@ -61,6 +62,11 @@ export function CaptureReview({ profileId, capture, onRetake }: CaptureReviewPro
   const isBusy = saving.isPending || (saving.isSuccess && !failure);
   return (
     <CameraLayout
+      header={
+        <AppText variant="heading" role="heading" style={{ flex: 1 }}>
+          Keep this one?
+        </AppText>
+      }
       footer={
         <>
           {failure && <Notice isError message={IMPORT_FAILURE_MESSAGES[failure.reason]} />}
