@@ -58,8 +58,8 @@ const METRIC_SOURCES: MetricSource[] = [
      FROM (SELECT count(*) AS rowCount FROM (${COUNTED_DATES_SQL}) GROUP BY profileId)`,
   ),
   createSqlSource(
-    ["topRatedDateCount"],
-    `SELECT count(*) AS topRatedDateCount FROM (${COUNTED_DATES_SQL}) WHERE rating = ${MAX_SCORE}`,
+    ["hasTopRatedDate"],
+    `SELECT EXISTS (SELECT 1 FROM (${COUNTED_DATES_SQL}) WHERE rating = ${MAX_SCORE}) AS hasTopRatedDate`,
   ),
   createSqlSource(
     ["placeCount", "maxDatesAtPlace"],
@@ -70,9 +70,9 @@ const METRIC_SOURCES: MetricSource[] = [
   ),
   createSqlSource(["profileCount"], "SELECT count(*) AS profileCount FROM profiles WHERE deletedAt IS NULL"),
   createSqlSource(
-    ["greenFlagCount", "redFlagCount"],
-    `SELECT total(kind = 'green') AS greenFlagCount, total(kind = 'red') AS redFlagCount
-     FROM (${COUNTED_FLAGS_SQL})`,
+    ["hasGreenFlag", "hasRedFlag"],
+    `SELECT EXISTS (SELECT 1 FROM (${COUNTED_FLAGS_SQL}) WHERE kind = 'green') AS hasGreenFlag,
+       EXISTS (SELECT 1 FROM (${COUNTED_FLAGS_SQL}) WHERE kind = 'red') AS hasRedFlag`,
   ),
   createSqlSource(["savedYearCount"], "SELECT count(*) AS savedYearCount FROM wrapped_years"),
 ];

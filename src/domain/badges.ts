@@ -3,17 +3,16 @@ import { formatZodiacSign, ZODIAC_SIGNS, type ZodiacSign } from "./zodiac";
 export const BADGE_GROUPS = ["Zodiac", "Dates", "People", "Streaks", "Places", "Moments"] as const;
 export type BadgeGroup = (typeof BADGE_GROUPS)[number];
 
-/** A number measured over the journal. Only done, undeleted dates count. A sign is 1 once it has a date. */
-export type BadgeMetric = ZodiacSign | CountMetric;
-
-type CountMetric =
+/** A number measured over the journal. Only done, undeleted dates count. A sign or a "has" metric is 0 or 1. */
+export type BadgeMetric =
+  | ZodiacSign
   | "dateCount"
   | "profileCount"
   | "placeCount"
   | "elementCount"
-  | "greenFlagCount"
-  | "redFlagCount"
-  | "topRatedDateCount"
+  | "hasGreenFlag"
+  | "hasRedFlag"
+  | "hasTopRatedDate"
   | "savedYearCount"
   | "maxDatesWithProfile"
   | "maxDatesAtPlace"
@@ -42,9 +41,9 @@ const COUNT_BADGE_ROWS = [
   ["places_5",         "Places",  "Explorer",         "placeCount",            5, "Go on dates at 5 different places."],
   ["places_10",        "Places",  "Mapmaker",         "placeCount",           10, "Go on dates at 10 different places."],
   ["same_place_3",     "Places",  "The Regular",      "maxDatesAtPlace",       3, "Go on 3 dates at one place."],
-  ["first_green_flag", "Moments", "Good Sign",        "greenFlagCount",        1, "Note a green flag."],
-  ["first_red_flag",   "Moments", "Eyes Open",        "redFlagCount",          1, "Note a red flag."],
-  ["rating_10",        "Moments", "Perfect Ten",      "topRatedDateCount",     1, "Rate a date 10 out of 10."],
+  ["first_green_flag", "Moments", "Good Sign",        "hasGreenFlag",          1, "Note a green flag."],
+  ["first_red_flag",   "Moments", "Eyes Open",        "hasRedFlag",            1, "Note a red flag."],
+  ["rating_10",        "Moments", "Perfect Ten",      "hasTopRatedDate",       1, "Rate a date 10 out of 10."],
   ["weekend_double",   "Moments", "Double Feature",   "maxDatesOnWeekendDay",  2, "Go on 2 dates on one Saturday or one Sunday."],
   ["all_elements",     "Moments", "Four Elements",    "elementCount",          4, "Go on dates with a fire, an earth, an air and a water sign."],
   ["wrapped_year",     "Moments", "That's a Wrap",    "savedYearCount",        1, "Open a past year's Wrapped to save it."],
