@@ -26,7 +26,7 @@ export function createSampleCamera(fileStore: FileStore): Camera {
     }));
     return (
       <Image
-        alt=""
+        accessibilityLabel="Viewfinder"
         source={{ uri: getSampleUrl(SCENE_PATHS[facing]) }}
         onLoad={state.getValue() === "broken" ? onError : onReady}
         style={StyleSheet.absoluteFill}

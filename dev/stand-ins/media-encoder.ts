@@ -31,11 +31,12 @@ export function createBrowserMediaEncoder(fileStore: FileStore): MediaEncoder {
     const bitmap = await createImageBitmap(source);
     const width = calculateScaledWidth(bitmap, maxPixelCount);
     const height = Math.round((bitmap.height * width) / bitmap.width);
-    const canvas = new OffscreenCanvas(width, height);
+    const canvas = Object.assign(document.createElement("canvas"), { width, height });
     canvas.getContext("2d")?.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();
 
-    const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: 0.88 });
+    // toBlob waits for idle time, which slows the demo journal by seconds.
+    const jpeg = await fetch(canvas.toDataURL("image/jpeg", 0.88));
     const uri = createTemporaryUri(fileStore, "encoded.jpg");
     await fileStore.writeFile(uri, new Uint8Array(await jpeg.arrayBuffer()));
     return { uri, width, height };

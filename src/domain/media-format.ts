@@ -14,7 +14,7 @@ export function formatMediaCount(items: { type: MediaType }[]): string {
 }
 
 /** Returns "0:07" or "12:30". */
-export function formatVideoDuration(durationMs: number): string {
+export function formatDuration(durationMs: number): string {
   const seconds = Math.round(durationMs / 1000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }

@@ -50,4 +50,8 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await addFromLibrary("portraits");
   await app.findByRole("heading", /^Adding [3-9]/).waitFor();
   await captureScreen("import-progress");
+
+  await app.openPath("/calendar");
+  await app.findByRole("button", /^Screenshot,/).scrollIntoViewIfNeeded();
+  await captureScreen("memories");
 };

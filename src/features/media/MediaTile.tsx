@@ -5,7 +5,7 @@ import { Icon } from "@/components/Icon";
 import { PhotoCaption } from "@/components/PhotoCaption";
 import { Touchable } from "@/components/Touchable";
 import type { MediaItem } from "@/domain/media";
-import { formatVideoDuration } from "@/domain/media-format";
+import { formatDuration } from "@/domain/media-format";
 import { PHOTO_COLORS } from "@/theme/colors";
 import { RADII } from "@/theme/layout";
 import { MEDIA_COLORS } from "@/theme/media-colors";
@@ -64,7 +64,7 @@ export function MediaTile({
       {item.durationMs === null ? (
         caption !== undefined && <PhotoCaption text={caption} style={styles.caption} />
       ) : (
-        <PhotoCaption icon="play" text={formatVideoDuration(item.durationMs)} style={styles.caption} />
+        <PhotoCaption icon="play" text={formatDuration(item.durationMs)} style={styles.caption} />
       )}
       {isSelected !== undefined && (
         <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>

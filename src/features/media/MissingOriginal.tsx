@@ -17,7 +17,7 @@ const FAILURE_MESSAGES: Record<Exclude<DownloadResult, "downloaded">, ViewerMess
   "not-backed-up": {
     icon: "phone-portrait-outline",
     title: "Not backed up",
-    message: "The original is only on the device that added it. Turn on media backup in Settings there.",
+    message: "Open Fondly on the device that added this, with media backup on.",
   },
   "signed-out": {
     icon: "person-circle-outline",
@@ -37,13 +37,13 @@ export function MissingOriginal({ mediaId }: { mediaId: string }): ReactNode {
 
   if (status === "downloading" || status === "downloaded") {
     return (
-      <ViewerMessage icon="cloud-download-outline" title="Downloading…">
+      <ViewerMessage isAtBottom icon="cloud-download-outline" title="Downloading…">
         <ProgressBar label="Download" fraction={fraction} />
       </ViewerMessage>
     );
   }
   return (
-    <ViewerMessage {...FAILURE_MESSAGES[status]}>
+    <ViewerMessage isAtBottom {...FAILURE_MESSAGES[status]}>
       {status === "signed-out" ? (
         <Button variant="secondary" label="Sign in" onPress={() => router.push("/account/sign-in")} />
       ) : (

@@ -12,17 +12,19 @@ export interface ViewerMessageProps {
   icon: IconName;
   title: string;
   message?: string;
+  /** Keeps the middle of a thumbnail behind the card visible. */
+  isAtBottom?: boolean;
   children?: ReactNode;
 }
 
-/** A card in the middle of a viewer page, readable over a thumbnail. */
-export function ViewerMessage({ icon, title, message, children }: ViewerMessageProps): ReactNode {
+/** The loading or error state of a viewer page. */
+export function ViewerMessage({ icon, title, message, isAtBottom, children }: ViewerMessageProps): ReactNode {
   const { barInsets } = useViewer();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       style={[StyleSheet.absoluteFill, barInsets]}
-      contentContainerStyle={styles.page}
+      contentContainerStyle={[styles.page, isAtBottom && { justifyContent: "flex-end" }]}
     >
       <View aria-live="polite" style={styles.card}>
         <Icon name={icon} size={28} style={styles.icon} />

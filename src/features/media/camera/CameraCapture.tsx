@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsCallScreenShown } from "@/components/call-screen-context";
 import { IconButton } from "@/components/IconButton";
 import { PhotoCaption } from "@/components/PhotoCaption";
 import { type Option, SegmentedControl } from "@/components/SegmentedControl";
@@ -62,6 +63,12 @@ export function CameraCapture({ onCapture, onError }: CameraCaptureProps): React
   useEffect(() => {
     if (isRecording) return appStatus.subscribe(() => cameraHandle.current?.stopRecording());
   }, [appStatus, isRecording]);
+
+  // A Rescue Call needs the audio session, and a lit torch would give it away.
+  const isCallScreenShown = useIsCallScreenShown();
+  useEffect(() => {
+    if (isCallScreenShown) cameraHandle.current?.stopRecording();
+  }, [isCallScreenShown]);
 
   async function changeMode(newMode: Mode): Promise<void> {
     if (newMode === "video") {
@@ -132,8 +139,8 @@ export function CameraCapture({ onCapture, onError }: CameraCaptureProps): React
         ref={cameraHandle}
         mode={mode}
         facing={facing}
-        isFlashOn={isFlashOn}
-        isMuted={mode === "image" || !hasMicrophone}
+        isFlashOn={isFlashOn && !isCallScreenShown}
+        isMuted={mode === "image" || !hasMicrophone || (isCallScreenShown && !isRecording)}
         onReady={() => setIsReady(true)}
         onError={onError}
       />

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 
 import { AppText } from "@/components/AppText";
-import { formatVideoDuration } from "@/domain/media-format";
+import { formatDuration } from "@/domain/media-format";
 import { useServices } from "@/services/services-context";
 
 /** Shows the time since it was mounted. */
@@ -17,7 +17,7 @@ export function RecordingTimer(): ReactNode {
 
   return (
     <AppText variant="heading" role="timer" color="negative">
-      {formatVideoDuration(elapsedMs)}
+      {formatDuration(elapsedMs)}
     </AppText>
   );
 }

@@ -11,7 +11,7 @@ import { ImportError, isDiskFull } from "./import-error";
 const MAX_PHOTO_PIXEL_COUNT = 4032 * 3024;
 const MAX_THUMBNAIL_PIXEL_COUNT = 600 * 800;
 
-export type PreparationServices = Pick<Services, "fileStore" | "mediaEncoder">;
+type PreparationServices = Pick<Services, "fileStore" | "mediaEncoder">;
 
 /** An item that is ready to be stored. Its files are temporary: see `discardPreparedMedia`. */
 export interface PreparedMedia {

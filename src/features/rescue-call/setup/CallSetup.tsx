@@ -9,7 +9,7 @@ import { type Option, SegmentedControl } from "@/components/SegmentedControl";
 import { updateCallChoices } from "@/db/call-choices";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
 import { type CallChoices, RINGTONE_NAMES } from "@/domain/call-choices";
-import { formatVideoDuration } from "@/domain/media-format";
+import { formatDuration } from "@/domain/media-format";
 import { joinDetails } from "@/domain/text-format";
 import { NotificationNotice } from "@/features/reminders/NotificationNotice";
 import { useServices } from "@/services/services-context";
@@ -90,7 +90,7 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
             icon="mic-outline"
             title={message.title}
             subtitle={joinDetails([
-              formatVideoDuration(message.durationMs),
+              formatDuration(message.durationMs),
               !choices.recording && "or record your own",
             ])}
             source={message.source}

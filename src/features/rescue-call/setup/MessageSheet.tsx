@@ -7,7 +7,7 @@ import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
 import { updateCallChoices } from "@/db/call-choices";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
-import { formatVideoDuration } from "@/domain/media-format";
+import { formatDuration } from "@/domain/media-format";
 import { useServices } from "@/services/services-context";
 
 import { listMessages } from "../call-sounds";
@@ -40,7 +40,7 @@ export function MessageSheet({ choices, onClose }: ChoiceSheetProps): ReactNode 
           <SoundOption
             key={id}
             title={title}
-            subtitle={formatVideoDuration(durationMs)}
+            subtitle={formatDuration(durationMs)}
             // Starting to record must find no preview playing: stopping one later would reset the audio mode.
             source={state.status === "starting" ? null : source}
             isSelected={id === choices.message}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Card } from "@/components/Card";
 import { ProgressBar } from "@/components/ProgressBar";
-import { formatVideoDuration } from "@/domain/media-format";
+import { formatDuration } from "@/domain/media-format";
 import { useNow } from "@/services/use-now";
 
 import { TimeReadout } from "./TimeReadout";
@@ -15,7 +15,7 @@ export function RecordingCard({ startedAt }: { startedAt: number }): ReactNode {
   return (
     <Card title="Recording">
       <TimeReadout
-        value={formatVideoDuration(elapsedMs)}
+        value={formatDuration(elapsedMs)}
         detail="Speak as the caller, and leave pauses for your replies. You have two minutes."
       />
       <ProgressBar fraction={elapsedMs / MAX_RECORDING_MS} />
