@@ -5,6 +5,7 @@ import { useObservable } from "@/services/use-observable";
 
 import type { DownloadResult } from "../sync-status";
 import { useSyncEngine } from "./sync-engine-context";
+import { useAccountQuery } from "./use-account-query";
 
 interface OriginalDownload {
   status: DownloadResult | "downloading";
@@ -13,12 +14,13 @@ interface OriginalDownload {
   retryDownload(): void;
 }
 
-/** Downloads the original of `mediaId` while `isEnabled`, and tries again on reconnect. Success sets `localUri`. */
+/** Downloads the original of `mediaId` while `isEnabled`, and tries again on reconnect and on sign-in. */
 export function useOriginalDownload(mediaId: string, isEnabled = true): OriginalDownload {
   const engine = useSyncEngine();
   const isOnline = useObservable(useServices().isOnline);
+  const isSignedIn = useAccountQuery().data?.isSignedIn;
   const [retryCount, setRetryCount] = useState(0);
-  const attemptKey = [mediaId, isEnabled, isOnline, retryCount].join();
+  const attemptKey = [mediaId, isEnabled, isOnline, isSignedIn, retryCount].join();
   const [state, setState] = useState<Omit<OriginalDownload, "retryDownload"> & { attemptKey: string }>();
 
   useEffect(() => {
