@@ -24,9 +24,9 @@ export function createConnectionOpener(): () => Promise<SqlConnection> {
     const connection = await openSqlConnection();
     return {
       ...connection,
-      async runStatement(sql, parameters) {
+      async runStatement(sql, ...parameterLists) {
         throwIfSelected("fails to write");
-        return connection.runStatement(sql, parameters);
+        return connection.runStatement(sql, ...parameterLists);
       },
       async selectRows(sql, parameters) {
         throwIfSelected("fails to read");

@@ -12,8 +12,13 @@ export interface Transaction extends Reader {
   /** The time at which the transaction began. */
   now: number;
   createId(): string;
-  /** Runs an INSERT, UPDATE or DELETE on `table`, and returns the number of changed rows. */
-  writeRows(table: string, sql: string, parameters?: SqlValue[]): Promise<number>;
+  /** Runs an INSERT, UPDATE or DELETE on `table`, once per parameter list, and returns the number of changed rows. */
+  writeRows(
+    table: string,
+    sql: string,
+    parameters?: SqlValue[],
+    ...moreParameterLists: SqlValue[][]
+  ): Promise<number>;
 }
 
 export type ChangeListener = (changedTables: ReadonlySet<string>) => void;
@@ -48,8 +53,8 @@ export function createDatabase(
       ...reader,
       now: clock.now(),
       createId,
-      async writeRows(table, sql, parameters = []) {
-        const changedRowCount = await connection.runStatement(sql, parameters);
+      async writeRows(table, sql, parameters = [], ...moreParameterLists) {
+        const changedRowCount = await connection.runStatement(sql, parameters, ...moreParameterLists);
         if (changedRowCount > 0) changedTables.add(table);
         return changedRowCount;
       },

@@ -1,5 +1,5 @@
 // Writes many rows with the `updatedAt` that the caller gives, as sync and restore do. A user's edit uses records.ts.
-import { splitIntoBatches } from "@/domain/batches";
+import { groupItems, splitIntoBatches } from "@/domain/batches";
 import type { SqlValue } from "@/services/sql-connection";
 
 import type { Reader, Transaction } from "./database";
@@ -79,12 +79,14 @@ export async function writeRecordVersions<Table extends SyncedTable>(
     return parameters;
   }
 
-  for (const batch of splitIntoBatches(versions, MAX_ROWS_PER_STATEMENT)) {
+  // Batches of equal length share one prepared statement.
+  const batches = splitIntoBatches(versions, MAX_ROWS_PER_STATEMENT);
+  for (const [rowCount, equalBatches] of groupItems(batches, (batch) => batch.length)) {
     await transaction.writeRows(
       table,
-      `INSERT INTO ${table} (id, ${columns.join(", ")}) VALUES ${Array(batch.length).fill(rowPlaceholders).join(", ")}
+      `INSERT INTO ${table} (id, ${columns.join(", ")}) VALUES ${Array(rowCount).fill(rowPlaceholders).join(", ")}
        ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join(", ")}`,
-      listParameters(batch),
+      ...equalBatches.map(listParameters),
     );
   }
   await transaction.writeRows(
