@@ -22,5 +22,8 @@ export function listSuggestedTimes(now: number): { label: string; fireAt: number
     { label: "Tomorrow", fireAt: getHourOnDay(1, MORNING_HOUR) },
     { label: "Next week", fireAt: getHourOnDay(7, MORNING_HOUR) },
   ];
-  return [{ label: "In an hour", fireAt: defaultFireAt }, ...laterTimes.filter(({ fireAt }) => fireAt > defaultFireAt)].slice(0, SUGGESTION_COUNT);
+  return [
+    { label: "In an hour", fireAt: defaultFireAt },
+    ...laterTimes.filter(({ fireAt }) => fireAt > defaultFireAt),
+  ].slice(0, SUGGESTION_COUNT);
 }

@@ -67,7 +67,9 @@ export function createNotifier(): Notifier {
         ({ request }) => request,
       );
       // Android also lists its own group summary, and dismissing that would dismiss the whole group.
-      return [...pendingRequests, ...deliveredRequests].filter(({ content }) => content.data?.kind !== undefined).map(({ identifier }) => identifier);
+      return [...pendingRequests, ...deliveredRequests]
+        .filter(({ content }) => content.data?.kind !== undefined)
+        .map(({ identifier }) => identifier);
     },
     onTap: (kind, listener) => taps[kind].subscribe(listener),
     async getPermission() {

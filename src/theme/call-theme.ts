@@ -8,7 +8,13 @@ export const CALL_TEXT_COLORS = { primary: "#FFFFFF", secondary: "rgba(255, 255,
 export const IOS_CALL_COLORS = {
   background: ["#4C5463", "#2A2E35", "#15161A"],
   /** Keeps the name and the controls readable on any photo. */
-  photoScrim: ["rgba(0, 0, 0, 0.66)", "rgba(0, 0, 0, 0.3)", "rgba(0, 0, 0, 0.3)", "rgba(0, 0, 0, 0.8)"],
+  photoScrim: [
+    "rgba(0, 0, 0, 0.76)",
+    "rgba(0, 0, 0, 0.56)",
+    "rgba(0, 0, 0, 0.4)",
+    "rgba(0, 0, 0, 0.58)",
+    "rgba(0, 0, 0, 0.8)",
+  ],
 } satisfies Record<string, Gradient>;
 
 export const ANDROID_CALL_COLORS = { background: "#111318", panel: "#22252C", avatar: "#5C6BC0" };

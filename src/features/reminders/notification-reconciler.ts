@@ -21,7 +21,9 @@ async function readExpectedNotifications(reader: Reader, now: number): Promise<L
   const reminders = await listNotifiableReminders(reader, now, MAX_PENDING_REMINDER_COUNT);
   return [
     ...planCallNotifications(call, now),
-    ...reminders.map((reminder) => createReminderNotification(reminder, appLock.isEnabled || isScreenShownAt(call, reminder.fireAt))),
+    ...reminders.map((reminder) =>
+      createReminderNotification(reminder, appLock.isEnabled || isScreenShownAt(call, reminder.fireAt)),
+    ),
   ];
 }
 

@@ -42,10 +42,7 @@ export function ReminderLinkFields({
   }
 
   function describeDate({ start, placeName }: DateSummary): string {
-    return joinDetails([
-      formatDateStart(start, today, uses24HourClock),
-      placeName,
-    ]);
+    return joinDetails([formatDateStart(start, today, uses24HourClock), placeName]);
   }
 
   return (

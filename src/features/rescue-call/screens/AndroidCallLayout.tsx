@@ -30,7 +30,11 @@ export function AndroidCallLayout({
         <CallText size={16} color={CALL_TEXT_COLORS.secondary}>
           {status}
         </CallText>
-        <CallText role="heading" size={isCompact || callerName.length > MAX_LARGE_NAME_LENGTH ? 24 : 38} numberOfLines={isCompact ? 1 : 2}>
+        <CallText
+          role="heading"
+          size={isCompact || callerName.length > MAX_LARGE_NAME_LENGTH ? 24 : 38}
+          numberOfLines={isCompact ? 1 : 2}
+        >
           {callerName}
         </CallText>
         {!isCompact && (

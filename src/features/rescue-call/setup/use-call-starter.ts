@@ -37,7 +37,9 @@ export function useCallStarter(): CallStarter {
   });
 
   return {
-    startCall: (exactTime) => scheduleCall((choices, now) => createCall(choices, now, exactTime ?? undefined)),
-    startTestCall: () => scheduleCall((choices, now) => createStandbyCall(choices, now, now + TEST_CALL_DELAY_MS)),
+    startCall: (exactTime) =>
+      scheduleCall((choices, now) => createCall(choices, now, exactTime ?? undefined)),
+    startTestCall: () =>
+      scheduleCall((choices, now) => createStandbyCall(choices, now, now + TEST_CALL_DELAY_MS)),
   };
 }
