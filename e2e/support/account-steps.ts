@@ -5,9 +5,10 @@ export async function readRecoveryCode({ page }: PreviewApp) {
 }
 
 /** Starts on the welcome screen or a guest's Account screen. Returns the recovery code. */
-export async function createAccount(app: PreviewApp) {
+export async function createAccount(app: PreviewApp, { isSecondAccount = false } = {}) {
   await app.tapButton("Create account");
   await app.tapButton("Get started");
+  if (isSecondAccount) await app.tapButton("Copy to a new account");
   const recoveryCode = await readRecoveryCode(app);
   await app.tapButton("I've saved it");
   await app.fillField("Recovery code", recoveryCode);

@@ -9,9 +9,9 @@ export const runScenario: Scenario = async (app, captureScreen) => {
     await page.getByText(text, { exact: true }).waitFor();
     await captureScreen(screenName);
   }
-  async function createAccountAndSignOut() {
+  async function createAccountAndSignOut(options?: { isSecondAccount: boolean }) {
     await app.openPath("/account");
-    const recoveryCode = await createAccount(app);
+    const recoveryCode = await createAccount(app, options);
     await app.openPath("/account/sign-out");
     await app.tapButton("Sign out");
     await app.findByRole("button", "Sign in").waitFor();
@@ -28,14 +28,16 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.selectPreviewOption("Passkey prompt", "approved");
 
   await app.runPreviewAction("Load demo journal");
+  await app.tapButton(/^Maya,/);
+  await app.tapButton(/^Photo 1 of/);
+  await app.tapButton("Move to Vault");
+  await app.tapButton("I've saved my code");
+  await page.getByText(/moved to the Vault/i).waitFor();
+
   await app.selectPreviewOption("Passkey PRF", "none");
   const firstRecoveryCode = await createAccountAndSignOut();
-  const secondRecoveryCode = await createAccountAndSignOut();
-  // A restored phone has the journal without its keychain.
-  await page.evaluate(() => {
-    for (const key of Object.keys(localStorage))
-      if (key.startsWith("keychain:")) localStorage.removeItem(key);
-  });
+  const secondRecoveryCode = await createAccountAndSignOut({ isSecondAccount: true });
+  await app.runPreviewAction("Delete the root secret");
   await app.openPath("/account");
   await app.tapButton("Sign in");
   await app.tapButton("Sign in with a passkey");

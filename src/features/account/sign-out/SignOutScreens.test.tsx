@@ -1,5 +1,5 @@
 import { signInTestDevices, syncTestDevices } from "@test/factories/account";
-import { addProfile } from "@test/factories/journal";
+import { addProfile, addReminder } from "@test/factories/journal";
 import { listProfileNames } from "@test/factories/passkey-account";
 import { addKeyedMedia, findPlaintextFiles, readMediaBytes } from "@test/factories/vault";
 import {
@@ -28,6 +28,13 @@ async function openAccountScreen(device) {
   return app;
 }
 
+async function signOutAndRemoveJournal() {
+  await pressButton(/^Sign out/);
+  await pressElement("radio", /^Remove it/);
+  await pressButton("Sign out and remove");
+  await pressButton("Remove journal");
+}
+
 describe("signing out", () => {
   it("keeps the journal by default, and revokes the session", async () => {
     const { phone, photo, server } = await createDevicePair();
@@ -44,17 +51,25 @@ describe("signing out", () => {
   it("removes the journal from the device and not from the account", async () => {
     const { phone, tablet, photo } = await createDevicePair();
     const app = await openAccountScreen(phone);
-    await pressButton(/^Sign out/);
 
-    await pressElement("radio", /^Remove it/);
-    await pressButton("Sign out and remove");
-    await pressButton("Remove journal");
+    await signOutAndRemoveJournal();
 
     await syncTestDevices(tablet);
     expect(app.getPathname()).toBe("/onboarding");
     expect(await listProfileNames(phone)).toEqual([]);
     expect(findPlaintextFiles(phone, photo)).toEqual([]);
     expect(await listProfileNames(tablet)).toEqual(["Maya"]);
+  });
+
+  it("cancels the removed journal's reminder notifications", async () => {
+    const { phone } = await createDevicePair();
+    await addReminder(phone.database);
+    await openAccountScreen(phone);
+    expect(await phone.services.notifier.listIds()).toHaveLength(1);
+
+    await signOutAndRemoveJournal();
+
+    expect(await phone.services.notifier.listIds()).toEqual([]);
   });
 
   it("warns before removing what is not backed up, and changes nothing on Cancel", async () => {
