@@ -21,14 +21,16 @@ const test = previewTest.extend<{ server: ApiServer; createDevice(): Promise<Pre
     await server.close();
   },
   /** Each device is a browser context with its own storage. An uncaught error on any of them fails the test. */
-  async createDevice({ browser, server }, provide) {
+  async createDevice({ browser, previewUrl, server }, provide) {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
     await provide(async () => {
-      const context = await browser.newContext();
+      const localStorage = [{ name: "preview-api-url", value: server.url }];
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
+      });
       contexts.push(context);
       context.on("weberror", (webError) => pageErrors.push(webError.error()));
-      await context.addInitScript((url) => localStorage.setItem("preview-api-url", url), server.url);
       const device = new PreviewApp(await context.newPage());
       await device.openPath("/");
       return device;
@@ -136,7 +138,7 @@ test("a journal reaches a second device, and the server holds none of its text o
     expect(findPatterns(Buffer.from(encodedPlaintext), patterns)).toHaveLength(patterns.length);
 
     for (const content of [databaseDump, ...mediaFiles, logs])
-      expect(findPatterns(content, patterns)).toEqual([]);
+      expect(findPatterns(content, patterns).map(String)).toEqual([]);
   });
 });
 

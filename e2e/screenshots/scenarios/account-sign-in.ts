@@ -27,6 +27,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureState("No passkey was used", "cancelled");
   await app.selectPreviewOption("Passkey prompt", "approved");
 
+  await app.tapButton("Back");
   await app.runPreviewAction("Load demo journal");
   await app.tapButton(/^Maya,/);
   await app.tapButton(/^Photo 1 of/);

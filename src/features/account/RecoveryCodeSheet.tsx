@@ -15,7 +15,7 @@ export function RecoveryCodeSheet({
   return (
     <Sheet title="Keep it private" onClose={onClose}>
       <AppText color="textSecondary" style={{ paddingHorizontal: SPACING.xs }}>
-        Anyone who has this code can open your journal. Keep it somewhere only you can reach.
+        Anyone who has this code can open your journal. Never share it.
       </AppText>
       <RecoveryCodeCard recoveryCode={recoveryCode} />
     </Sheet>

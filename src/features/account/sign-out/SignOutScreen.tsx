@@ -36,9 +36,7 @@ function SignOutForm(): ReactNode {
 
   const { isPending, error, signOut } = useSignOutAction({
     keepsJournal,
-    successMessage: keepsJournal
-      ? "Signed out. Your journal is still here."
-      : "Signed out, and your journal was removed.",
+    successMessage: keepsJournal ? "Signed out. Your journal is still here." : null,
     async confirmAndEndSession() {
       const isSynced = !keepsJournal && (await engine.syncNow());
       const confirmation = getSignOutConfirmation(

@@ -13,7 +13,7 @@ interface SignOutOptions {
   keepsJournal: boolean;
   /** Resolves to false when the user cancels. */
   confirmAndEndSession(): Promise<boolean>;
-  successMessage: string;
+  successMessage: string | null;
 }
 
 /** The session ends before the journal is erased, so an interruption leaves a whole journal and sync writes nothing back. */
@@ -35,7 +35,7 @@ export function useSignOutAction({
       router.dismissTo("/");
       await database.runTransaction((transaction) => writeSetting(transaction, IS_ONBOARDED_SETTING, false));
     }
-    showToast({ message: successMessage });
+    if (successMessage) showToast({ message: successMessage });
   }
 
   return { isPending, error, signOut: () => runAction(signOut) };

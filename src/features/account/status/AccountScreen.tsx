@@ -7,14 +7,18 @@ import type { Account } from "@/db/account";
 import { useAccountQuery } from "@/sync/hooks/use-account-query";
 
 import { ExpiredSessionContent } from "./ExpiredSessionContent";
-import { GuestContent } from "./GuestContent";
+import { GuestActions, GuestContent } from "./GuestContent";
 import { SignedInContent } from "./SignedInContent";
 import { useSyncSummary } from "./use-sync-summary";
 
 export function AccountScreen(): ReactNode {
   const accountQuery = useAccountQuery();
+  const isGuest = accountQuery.data?.isSignedIn === false && !accountQuery.data.hasSessionExpired;
   return (
-    <ScreenContainer header={<ScreenHeader navigation="back" overline="Settings" title="Account" />}>
+    <ScreenContainer
+      header={<ScreenHeader navigation="back" overline="Settings" title="Account" />}
+      footer={isGuest && <GuestActions />}
+    >
       <QueryContent query={accountQuery}>{(account) => <AccountContent account={account} />}</QueryContent>
     </ScreenContainer>
   );

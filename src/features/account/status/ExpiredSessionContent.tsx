@@ -29,7 +29,7 @@ export function ExpiredSessionContent({ summary }: { summary: SyncSummary }): Re
       <EmptyState
         icon="cloud-offline-outline"
         title="Your account was deleted"
-        message="Your journal is still on this device, but it's no longer backed up."
+        message="Your journal is still on this device, but without a backup."
       >
         <Button label="Create a new account" onPress={() => router.push("/account/create")} />
         {dismissButton}

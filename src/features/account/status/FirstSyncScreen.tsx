@@ -27,28 +27,35 @@ export function FirstSyncScreen(): ReactNode {
   return (
     <ScreenContainer
       header={<ScreenHeader overline="Account" title="You're signed in" />}
-      footer={<Button label="Open my journal" onPress={() => router.dismissTo("/")} />}
+      footer={
+        <Button
+          variant={summary?.kind === "blocked" ? "secondary" : "primary"}
+          label="Open my journal"
+          onPress={() => router.dismissTo("/")}
+        />
+      }
     >
-      {summary?.kind === "synced" ? (
+      {summary?.kind === "synced" && (
         <StepIntroduction
           icon="checkmark"
           title="Your journal is in sync"
           message="From now on, changes reach your other devices by themselves."
         />
-      ) : (
-        <StepIntroduction
-          icon="sync"
-          title="Syncing your journal"
-          message="There's no need to wait here. It carries on while you use Fondly."
-        />
       )}
       {summary?.kind === "pending" && (
-        <Card>
-          <SyncProgressIndicator progress={progress} />
-          <AppText variant="caption" align="center">
-            {summary.message}
-          </AppText>
-        </Card>
+        <>
+          <StepIntroduction
+            icon="sync"
+            title="Syncing your journal"
+            message="There's no need to wait here. It carries on while you use Fondly."
+          />
+          <Card>
+            <SyncProgressIndicator progress={progress} />
+            <AppText variant="caption" align="center">
+              {summary.message}
+            </AppText>
+          </Card>
+        </>
       )}
       {summary?.kind === "blocked" && <SyncStatusCard summary={summary} />}
       <ListCard>

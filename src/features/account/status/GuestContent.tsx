@@ -29,6 +29,13 @@ export function GuestContent({ summary }: { summary: SyncSummary }): ReactNode {
           subtitle="Encrypted so even we can't read it"
         />
       </ListCard>
+    </>
+  );
+}
+
+export function GuestActions(): ReactNode {
+  return (
+    <>
       <Button icon="key-outline" label="Create account" onPress={() => router.push("/account/create")} />
       <Button variant="secondary" label="Sign in" onPress={() => router.push("/account/sign-in")} />
     </>
