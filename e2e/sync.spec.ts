@@ -8,9 +8,10 @@ import { PreviewApp } from "./support/preview-app";
 const PROFILE_FIELDS = {
   Name: "Philippa Quennell",
   Notes: "Keeps bees on her rooftop and hates cilantro",
-  Address: "77 Chestnut Street, Alderbrook",
+  Address: "77 Quillwort Street, Alderbrook",
 };
-const PRIVATE_WORDS = ["Philippa", "Quennell", "rooftop", "cilantro", "Chestnut", "Alderbrook"];
+// None of these occurs in the public town list, which is also in the server's database.
+const PRIVATE_WORDS = ["Philippa", "Quennell", "rooftop", "cilantro", "Quillwort", "Alderbrook"];
 const SAMPLE_BYTE_COUNT = 32;
 const SAMPLE_INTERVAL_BYTES = 512;
 
@@ -121,7 +122,14 @@ test("a journal reaches a second device, and the server holds none of its text o
     await expect.poll(() => readMediaFiles(tablet)).toEqual(phoneFiles);
   });
 
-  await test.step("the database, media directory and logs hold only ciphertext", async () => {
+  await test.step("typing the address while signed in asks the server for suggestions", async () => {
+    await tablet.openPath("/profiles/new");
+    const suggestions = tablet.page.waitForResponse(/\/geo\/suggest\?.*Quillwort/);
+    await tablet.fillField("Address", PROFILE_FIELDS.Address);
+    await suggestions;
+  });
+
+  await test.step("the database, media directory and logs hold no plaintext", async () => {
     const texts = [...PRIVATE_WORDS, recoveryCode].flatMap((text) => [text, text.toLowerCase()]);
     const patterns = [...texts.map((text) => Buffer.from(text)), ...phoneFiles.flatMap(sampleBytes)];
     const [databaseDump, mediaFiles, logs] = [
@@ -132,7 +140,7 @@ test("a journal reaches a second device, and the server holds none of its text o
 
     // Positive controls: each source has content, and the search finds what is there.
     expect(findPatterns(databaseDump, [Buffer.from("profiles")])).toHaveLength(1);
-    expect(findPatterns(logs, [Buffer.from("/sync/push")])).toHaveLength(1);
+    expect(findPatterns(logs, [Buffer.from("/geo/suggest")])).toHaveLength(1);
     expect(mediaFiles).toHaveLength(phoneFiles.length);
     const encodedPlaintext = Buffer.concat([Buffer.from(texts.join()), ...phoneFiles]).toString("base64");
     expect(findPatterns(Buffer.from(encodedPlaintext), patterns)).toHaveLength(patterns.length);
