@@ -27,7 +27,7 @@ export function getCoordinates({ lat, lng }: Pick<AddressValue, "lat" | "lng">):
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-/** Returns "41.25737, -77.75670". */
+/** Returns "41.25737 -77.75670". */
 export function formatCoordinates({ lat, lng }: GeoCoordinates): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  return `${lat.toFixed(5)} ${lng.toFixed(5)}`;
 }

@@ -19,6 +19,7 @@ const MAX_DRIVABLE_STRAIGHT_KM = 1500;
 
 /** Two addresses that are known only by their town share one position, which must not read as "0 km". */
 const MIN_DISPLAYED_KM = 0.2;
+const MAX_DISPLAYED_MINUTES = 90;
 
 function calculateStraightKm(from: GeoCoordinates, to: GeoCoordinates): number {
   const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
@@ -42,11 +43,16 @@ export function estimateDistance(from: GeoCoordinates, to: GeoCoordinates): Dist
   return { driveKm: townKm + highwayKm, driveMinutes: Math.round(driveHours * 60), isEstimate: true };
 }
 
-/** Returns "14 min", "1 h 5 min" or, from 10 hours on, "12 h". */
-function formatDriveTime(driveMinutes: number): string {
-  if (driveMinutes < 60) return `${Math.max(1, driveMinutes)} min`;
-  if (driveMinutes >= 600 || driveMinutes % 60 === 0) return `${Math.round(driveMinutes / 60)} h`;
-  return `${Math.floor(driveMinutes / 60)} h ${driveMinutes % 60} min`;
+/** Returns "14 min" or "2h 5m". */
+function formatRouteTime(driveMinutes: number): string {
+  if (driveMinutes <= MAX_DISPLAYED_MINUTES) return `${Math.max(1, driveMinutes)} min`;
+  return `${Math.floor(driveMinutes / 60)}h ${driveMinutes % 60}m`;
+}
+
+/** Returns "~4 min", "~25 min" or "~2.5 h". */
+function formatEstimatedTime(driveMinutes: number): string {
+  if (driveMinutes > MAX_DISPLAYED_MINUTES) return `~${Math.round(driveMinutes / 30) / 2} h`;
+  return `~${formatRouteTime(driveMinutes < 10 ? driveMinutes : Math.round(driveMinutes / 5) * 5)}`;
 }
 
 function formatLength({ driveKm, isEstimate }: Distance, usesMiles: boolean): string {
@@ -64,12 +70,6 @@ export function formatDistance(distance: Distance, usesMiles: boolean): { value:
   const length = formatLength(distance, usesMiles);
   if (driveMinutes === null) return { value: "Far away", label: `about ${length}` };
   return isEstimate
-    ? { value: `~${formatDriveTime(roundEstimatedMinutes(driveMinutes))}`, label: `about ${length}` }
-    : { value: formatDriveTime(driveMinutes), label: `${length} drive` };
-}
-
-function roundEstimatedMinutes(driveMinutes: number): number {
-  if (driveMinutes < 10) return driveMinutes;
-  const stepMinutes = driveMinutes < 180 ? 5 : 60;
-  return Math.round(driveMinutes / stepMinutes) * stepMinutes;
+    ? { value: formatEstimatedTime(driveMinutes), label: `about ${length}` }
+    : { value: formatRouteTime(driveMinutes), label: `${length} drive` };
 }

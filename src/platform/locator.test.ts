@@ -92,8 +92,8 @@ describe("findCurrentAddress", () => {
       "48 Elm Ave, Alderbrook, PA",
     ],
     [[{ name: "Alderbrook", city: "Alderbrook", postalCode: null }], "Alderbrook"],
-    [[{ name: null, city: null, postalCode: null }], "41.24703, -77.76172"],
-    [[], "41.24703, -77.76172"],
+    [[{ name: null, city: null, postalCode: null }], "41.24703 -77.76172"],
+    [[], "41.24703 -77.76172"],
   ])("formats the placemarks %j", async (placemarks, address) => {
     library.reverseGeocodeAsync.mockResolvedValue(placemarks);
 
@@ -105,7 +105,7 @@ describe("findCurrentAddress", () => {
 
     expect(await locator.findCurrentAddress()).toEqual({
       ...EXPECTED_ADDRESS,
-      address: "41.24703, -77.76172",
+      address: "41.24703 -77.76172",
     });
   });
 });

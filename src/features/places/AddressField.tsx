@@ -13,11 +13,13 @@ interface AddressFieldProps {
   autoFocus?: boolean;
 }
 
-/** A geocoder picks one match without asking, so `geocodedAddress` is shown for the user to check. */
 function getCaption(value: AddressValue, geocodedAddress: string | null): string {
   if (value.address.trim() === "") return "";
   if (!getCoordinates(value)) return "Kept as typed. Pick a suggestion to get the driving distance.";
-  return geocodedAddress === null ? "" : `Found at ${geocodedAddress}`;
+  // A geocoder picks one match without asking, so the user must be able to check it.
+  if (geocodedAddress !== null) return `Found at ${geocodedAddress}`;
+  // The one-line field clips a whole address, so the caption repeats what follows its first part.
+  return value.address.split(",").slice(1).join(",").trim();
 }
 
 export function AddressField({ value, onChange, ...fieldProps }: AddressFieldProps): ReactNode {
