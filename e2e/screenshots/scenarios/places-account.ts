@@ -24,6 +24,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
 
   await app.openPath("/settings");
   await app.tapButton(/^Home address/);
+  await app.findByRole("button", "Show map").waitFor();
   await captureScreen("home-address");
   const resumeRequests = await delayRequests(page, SUGGEST_URL_PATTERN);
   await app.fillField("Your address", "alder");
