@@ -30,7 +30,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureState(/^6 of \d+ backed up/, "uploading");
 
   await app.selectPreviewOption("Network", "offline");
-  await captureState(/Paused offline/, "offline");
+  await captureState(/Paused$/, "offline");
 
   await page.route(UPLOAD_URL_PATTERN, (route) => route.fulfill({ status: 500 }));
   await app.selectPreviewOption("Network", "online");
@@ -46,5 +46,5 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.openPath("/settings");
   await captureState(/^(\d+) of \1 backed up/, "complete");
   await app.tapElement("switch", "Media backup");
-  await captureState(/aren't backed up/, "off");
+  await captureState(/^Off$/, "off");
 };

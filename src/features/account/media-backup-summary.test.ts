@@ -1,12 +1,12 @@
 import { summarizeMediaBackup } from "./media-backup-summary";
 
 it.each([
-  [{ isEnabled: false }, { subtitle: "New photos and videos aren't backed up" }],
+  [{ isEnabled: false }, { subtitle: "Off · 3 not backed up" }],
   [{ totalCount: 0 }, { subtitle: "No photos or videos yet" }],
   [{ backedUpCount: 4, queuedCount: 0, syncPhase: "offline" }, { subtitle: "4 of 4 backed up" }],
   [{ queuedCount: 0 }, { subtitle: "1 of 4 backed up · 3 on another device" }],
   [{ phase: "syncing" }, { subtitle: "1 of 4 backed up", fraction: 0.375 }],
-  [{ syncPhase: "offline", failedCount: 1 }, { subtitle: "1 of 4 backed up · Paused offline" }],
+  [{ syncPhase: "offline", failedCount: 1 }, { subtitle: "1 of 4 backed up · Paused" }],
   [{ failedCount: 3 }, { subtitle: "1 of 4 backed up", failure: "3 items didn't upload" }],
   [
     { phase: "quota-exceeded" },

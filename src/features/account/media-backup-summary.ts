@@ -24,7 +24,8 @@ export function summarizeMediaBackup({
   uploadStatus,
 }: MediaBackupState): MediaBackupSummary {
   const { totalCount, backedUpCount, queuedCount, failedCount } = counts;
-  if (!isEnabled) return { subtitle: "New photos and videos aren't backed up" };
+  if (!isEnabled)
+    return { subtitle: joinDetails(["Off", queuedCount > 0 && `${queuedCount} not backed up`]) };
   if (totalCount === 0) return { subtitle: "No photos or videos yet" };
 
   const subtitle = `${backedUpCount} of ${totalCount} backed up`;
@@ -35,7 +36,7 @@ export function summarizeMediaBackup({
     const elsewhereCount = totalCount - backedUpCount;
     return { subtitle: joinDetails([subtitle, elsewhereCount > 0 && `${elsewhereCount} on another device`]) };
   }
-  if (syncPhase === "offline") return { subtitle: joinDetails([subtitle, "Paused offline"]) };
+  if (syncPhase === "offline") return { subtitle: joinDetails([subtitle, "Paused"]) };
   if (uploadStatus.phase === "quota-exceeded") {
     return { subtitle, failure: `Backup storage is full. ${formatCount(queuedCount, "item")} didn't fit.` };
   }
