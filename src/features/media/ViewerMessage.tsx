@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
+import { COLORS } from "@/theme/colors";
 import { RADII, SPACING } from "@/theme/layout";
-import { MEDIA_COLORS } from "@/theme/media-colors";
 
 import { useViewer } from "./viewer-context";
 
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.screenEdge,
     borderRadius: RADII.card,
-    backgroundColor: MEDIA_COLORS.barBackground,
+    backgroundColor: COLORS.dark.sheetBackground,
   },
   icon: { alignSelf: "center" },
 });
