@@ -27,7 +27,9 @@ export async function applyVariant(
   session: CDPSession,
   { width, height, insets, colorScheme }: Variant,
 ) {
+  await page.emulateMedia({ colorScheme });
+  // Chromium drops the change event if a render reads the media query first, so the resize waits for a frame.
+  await page.evaluate("new Promise(requestAnimationFrame)");
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.setViewportSize({ width, height });
-  await page.emulateMedia({ colorScheme });
 }
