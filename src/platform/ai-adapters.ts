@@ -1,6 +1,7 @@
+import { createAiClient } from "@/services/ai/ai-client";
 import type { AiServices } from "@/services/ai-services";
 import type { CoreServices } from "@/services/services";
 
-export function createAiAdapters(_core: CoreServices): AiServices {
-  return {};
+export function createAiAdapters({ secureStore }: CoreServices): AiServices {
+  return { aiClient: createAiClient(secureStore) };
 }

@@ -1,1 +1,5 @@
-export type AiServices = object;
+import type { AiClient } from "./ai/ai-client";
+
+export interface AiServices {
+  aiClient: AiClient;
+}
