@@ -28,7 +28,8 @@ export function redactContacts(text: string, knownContacts: string[]): string {
 }
 
 const HOUSE_NUMBER = "\\d{1,5}[a-zA-Z]?(?:[-/]\\d{1,4})?";
-const WORD = "[\\p{L}\\d'’.-]{1,30}";
+// The excluded words keep "3 hours on the road" from reading as an address.
+const STREET_NAME_WORD = "(?!(?:a|the|of|on|at|about|and|for) )[\\p{L}\\d'’.-]{1,30}";
 const CAPITALIZED_WORD = "(?:\\p{Lu}[\\p{L}'’-]{0,30}|[NSEW]\\.|\\d{1,3}(?:st|nd|rd|th))";
 const STREET_TYPE = "street|st|avenue|ave|road|rd|boulevard|blvd|lane|ln|dr|ct|pl|hwy|pkwy";
 // Ordinary words too ("a 20 minute drive"), so they count only when capitalized.
@@ -52,7 +53,7 @@ const ADDRESS_PATTERNS = [
   // "48 Ocean Drive", "Elm Street"
   createWordPattern(`(?:${HOUSE_NUMBER},? )?(?:${CAPITALIZED_WORD} ){1,3}(?:${CAPITALIZED_STREET_TYPE})`),
   // "48 elm st"
-  createWordPattern(`${HOUSE_NUMBER},? (?:${WORD} ){1,3}(?:${STREET_TYPE})`, "i"),
+  createWordPattern(`${HOUSE_NUMBER},? (?:${STREET_NAME_WORD} ){1,3}(?:${STREET_TYPE})`, "i"),
   // "Hauptstraße 5", "Berliner Str. 12"
   createWordPattern(`\\p{L}[\\p{L}-]{1,30} ?(?:${STREET_SUFFIX}) ?${HOUSE_NUMBER}`, "i"),
   createWordPattern(`(?:apt|apartment|unit|suite|flat|p\\.?o\\.? box)\\.? ?#?${HOUSE_NUMBER}`, "i"),

@@ -3,6 +3,8 @@ import { normalizeSearchText } from "../search";
 import { replacePhrases } from "./replace-phrases";
 
 const NAME_PLACEHOLDER = "[name]";
+const PLACEHOLDER_RUN = /\[name\](?:[ -]?\[name\])+/g;
+const SURNAME_PREFIX = /\b[OD]['’](?=\[name\])/g;
 
 const CASED_WORD = /[\p{Lu}\p{Ll}][\p{Lu}\p{Ll}\p{M}]*/gu;
 const CAMEL_CASE_PART = /\p{Lu}?[\p{Ll}\p{M}]+/gu;
@@ -80,18 +82,16 @@ function isName(word: string, { words, stems, shortForms }: NameIndex): boolean 
 /** Returns a function that removes every part of `names` from a text. */
 export function createNameRedactor(names: string[]): (text: string) => string {
   const index = createNameIndex(names);
-  const caselessParts = names.flatMap(listCaselessParts);
-  // Such as "42", or an emoji.
-  const letterlessNames = names.filter((name) => !/\p{L}/u.test(name));
+  // A whole name also covers initials with periods, digits and emoji.
+  const phrases = [...names, ...names.flatMap(listCaselessParts)];
   const redactWord = (word: string): string => (isName(word, index) ? NAME_PLACEHOLDER : word);
 
   return function redactNames(text) {
     const textWithoutWords = text.replace(CASED_WORD, (word) =>
       isName(word, index) ? NAME_PLACEHOLDER : word.replace(CAMEL_CASE_PART, redactWord),
     );
-    return replacePhrases(textWithoutWords, [...caselessParts, ...letterlessNames], NAME_PLACEHOLDER).replace(
-      /(?:(?:\b[OD]['’])?\[name\][ -]?)*(?:\b[OD]['’])?\[name\]/g,
-      NAME_PLACEHOLDER,
-    );
+    return replacePhrases(textWithoutWords, phrases, NAME_PLACEHOLDER)
+      .replace(SURNAME_PREFIX, "")
+      .replace(PLACEHOLDER_RUN, NAME_PLACEHOLDER);
   };
 }
