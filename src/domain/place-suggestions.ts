@@ -22,6 +22,7 @@ interface PlaceSuggestion extends PlaceSelection {
 }
 
 const MAX_NAMED_PERSON_COUNT = 3;
+const MAX_DATE_TOWN_COUNT = 2;
 
 /** Returns "Twice, with Theo and Noor" or "9 times, with Maya, Theo and 3 others". */
 export function formatVisits({
@@ -63,6 +64,12 @@ function createSearchSuggestion(result: GeoSuggestion, text: string): PlaceSugge
     detail: joinDetails(["Town center", detail]),
     place: { name: `${street}, ${name}`, address: `${street}, ${address}`, lat, lng },
   };
+}
+
+/** A date's place is rarely a whole town, so only the best towns among `searchResults` are kept for one. */
+export function limitTownResults(searchResults: GeoSuggestion[]): GeoSuggestion[] {
+  const excessTowns = searchResults.filter(({ kind }) => kind === "town").slice(MAX_DATE_TOWN_COUNT);
+  return searchResults.filter((result) => !excessTowns.includes(result));
 }
 
 /** Lists `pastPlaces`, and then the `searchResults` for `text` that are not among them. */

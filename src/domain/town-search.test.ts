@@ -40,8 +40,11 @@ it.each([
   expect(listAddresses(text)).toEqual([]);
 });
 
-it("lists a town near home before larger ones", () => {
-  expect(listAddresses("portland", { lat: 43.9, lng: -70 })[0]).toMatch(/^Portland, Maine/);
+it.each([
+  ["portland", /^Portland, Maine/],
+  ["london", /^London, Ontario/],
+])("lists a town closer to a home in Maine before a larger one: %s", (text, expectedAddress) => {
+  expect(listAddresses(text, { lat: 43.9, lng: -70 })[0]).toMatch(expectedAddress);
 });
 
 it("returns at most four distinct towns for any text", () => {

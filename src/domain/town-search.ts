@@ -19,7 +19,8 @@ export interface TownList {
 /** A town with its region and country ends an address, so earlier words are not searched. */
 const MAX_WORD_COUNT = 10;
 const MAX_ABBREVIATION_LENGTH = 3;
-const NEARBY_DEGREES = 1.5;
+/** About 150 km and 2,000 km. Towns within each radius rank before those beyond it. */
+const NEARBY_RADII_DEGREES = [1.5, 20];
 /** More rows would push the device's own lookup, which follows them, far behind the keyboard. */
 const MAX_TOWN_COUNT = 4;
 
@@ -106,11 +107,12 @@ function findTownIndexes(towns: TownList, text: string): number[] {
 export function searchTowns(towns: TownList, text: string, near: GeoCoordinates | null): GeoSuggestion[] {
   const { names, lats, lngs } = towns;
   const townIndexes = findTownIndexes(towns, text).sort((first, second) => first - second);
-  const nearbyIndexes = townIndexes.filter(
-    (townIndex) =>
-      near !== null &&
-      Math.abs((lats[townIndex] ?? 0) - near.lat) < NEARBY_DEGREES &&
-      Math.abs((lngs[townIndex] ?? 0) - near.lng) < NEARBY_DEGREES,
+  const isWithin = (townIndex: number, degrees: number): boolean =>
+    near !== null &&
+    Math.abs((lats[townIndex] ?? 0) - near.lat) < degrees &&
+    Math.abs((lngs[townIndex] ?? 0) - near.lng) < degrees;
+  const nearbyIndexes = NEARBY_RADII_DEGREES.flatMap((degrees) =>
+    townIndexes.filter((townIndex) => isWithin(townIndex, degrees)),
   );
 
   return [...new Set([...nearbyIndexes, ...townIndexes])].slice(0, MAX_TOWN_COUNT).map((townIndex) => {

@@ -49,7 +49,9 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapElement("textbox", "Place");
   await app.findByRole("button", "Hide suggestions").scrollIntoViewIfNeeded();
   await captureScreen("past-places");
-  await app.tapButton(/^Osteria Nove,/);
+  await app.fillField("Place", "Riv");
+  await captureScreen("past-places-and-towns");
+  await app.tapButton(/^Riverside Cinema,/);
   await captureScreen("chosen-place");
   await app.tapButton("Show map");
   await captureScreen("place-map");

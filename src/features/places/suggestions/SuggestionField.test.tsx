@@ -190,6 +190,14 @@ describe("a date's place field", () => {
     ).toEqual(["Riverside Cinema", "Riviera Wine Bar", "Find “Riv”", "Use current location"]);
   });
 
+  it("lists at most two towns", async () => {
+    await runExternalEvent(() => device.services.isOnline.setValue(false));
+
+    await fillField("Place", "springfield");
+
+    expect(screen.getAllByRole("button", { name: /United States$/ })).toHaveLength(2);
+  });
+
   it("adds the current location to a typed name, and shows it on the map", async () => {
     await fillField("Place", "Her place");
 

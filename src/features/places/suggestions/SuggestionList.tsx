@@ -5,7 +5,7 @@ import { useKeyboardClearance } from "@/components/FormScrollView";
 import type { IconName } from "@/components/Icon";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import { listPastPlaces } from "@/db/past-places";
-import { mergeSuggestions, type PlaceSelection } from "@/domain/place-suggestions";
+import { limitTownResults, mergeSuggestions, type PlaceSelection } from "@/domain/place-suggestions";
 import { SPACING } from "@/theme/layout";
 
 import { ADDRESS_DATA_CREDIT, TOWN_DATA_CREDIT } from "../data-credits";
@@ -44,7 +44,7 @@ export function SuggestionList({ text, isPlaceName, onSelect, onClose }: Suggest
     { enabled: isPlaceName, keepsPreviousData: true },
   );
   const { results, mode, isLoading, retrySearch } = useAddressSearch(text);
-  const suggestions = mergeSuggestions(pastPlaces, results, text);
+  const suggestions = mergeSuggestions(pastPlaces, isPlaceName ? limitTownResults(results) : results, text);
   const noMatchMessage = mode && NO_MATCH_MESSAGES[mode];
   const credit = mode === "server" ? ADDRESS_DATA_CREDIT : TOWN_DATA_CREDIT;
 
