@@ -1,6 +1,8 @@
 import type { ArchiveServices } from "@/services/archive-services";
 import type { CoreServices } from "@/services/services";
 
-export function createArchiveStandIns(_core: CoreServices): ArchiveServices {
-  return {};
+import { createBrowserArchivePicker } from "./archive-picker";
+
+export function createArchiveStandIns({ fileStore }: CoreServices): ArchiveServices {
+  return { archivePicker: createBrowserArchivePicker(fileStore), sharedFileRetentionMs: 0 };
 }

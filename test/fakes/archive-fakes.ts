@@ -1,6 +1,11 @@
 import type { ArchiveServices } from "@/services/archive-services";
 import type { CoreServices } from "@/services/services";
 
-export function createArchiveFakes(_core: CoreServices): ArchiveServices {
-  return {};
+import { createFakeArchivePicker } from "./archive-picker";
+
+export function createArchiveFakes({ fileStore }: CoreServices) {
+  return {
+    archivePicker: createFakeArchivePicker(fileStore),
+    sharedFileRetentionMs: 0,
+  } satisfies ArchiveServices;
 }
