@@ -6,7 +6,7 @@ import type { Handset } from "@/services/handset";
 /** Android alternates pause and vibration durations. On iOS a vibration has a fixed length, and these are intervals. */
 const RING_VIBRATION_PATTERN = Platform.OS === "android" ? [0, 1000, 1000] : [0, 500, 1700];
 
-const KEEP_AWAKE_TAG = "rescue-call";
+let wakeLockCount = 0;
 
 export const handset: Handset = {
   callScreenStyle: Platform.OS === "android" ? "android" : "ios",
@@ -16,7 +16,9 @@ export const handset: Handset = {
   },
   // Android rejects both calls without a current activity, when there is no screen to keep awake.
   keepScreenAwake() {
-    void Promise.allSettled([activateKeepAwakeAsync(KEEP_AWAKE_TAG)]);
-    return () => void Promise.allSettled([deactivateKeepAwake(KEEP_AWAKE_TAG)]);
+    // A call and an export can overlap, so each lock has its own tag.
+    const tag = `wake-lock-${++wakeLockCount}`;
+    void Promise.allSettled([activateKeepAwakeAsync(tag)]);
+    return () => void Promise.allSettled([deactivateKeepAwake(tag)]);
   },
 };

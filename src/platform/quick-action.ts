@@ -16,6 +16,7 @@ export function createQuickAction(): QuickAction {
 
   return {
     register: (title) => setItems([{ id: ACTION_ID, title, icon: ICON }]),
+    unregister: () => setItems([]),
     onSelect: selections.subscribe,
   };
 }

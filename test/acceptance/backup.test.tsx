@@ -105,6 +105,18 @@ describe("Export", () => {
   });
 });
 
+it("deletes at launch the archives that a terminated app left behind", async () => {
+  const device = await createTestDevice();
+  const { fileStore } = device.services;
+  for (const path of ["export/a.zip", "restore/b.zip", "shared-exports/1/c.zip"]) {
+    await fileStore.writeFile(fileStore.getCacheUri(path), Uint8Array.of(1));
+  }
+
+  await renderApp(device);
+
+  expect(listCacheFiles(device)).toEqual([]);
+});
+
 describe("Restore", () => {
   async function pickFromWelcomeScreen(transform = (bytes) => bytes) {
     const source = await createDeviceWithJournal();
@@ -160,6 +172,7 @@ describe("Delete all data", () => {
     expect(await database.selectRows("SELECT id FROM profiles")).toEqual([]);
     expect([...listFiles(services.fileStore), ...services.secureStore.secrets.keys()]).toEqual([]);
     expect(await services.notifier.listIds()).toEqual([]);
+    expect(services.quickAction.registeredTitle).toBeNull();
   }
 
   it("erases a guest's device and returns to onboarding", async () => {

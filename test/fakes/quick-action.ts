@@ -13,6 +13,7 @@ export function createFakeQuickAction(): FakeQuickAction {
     registeredTitle: null,
     select: () => selections.emit(),
     register: async (title) => void (quickAction.registeredTitle = title),
+    unregister: async () => void (quickAction.registeredTitle = null),
     onSelect: selections.subscribe,
   };
   return quickAction;

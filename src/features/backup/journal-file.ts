@@ -7,7 +7,7 @@ import type { RecordVersion } from "@/db/record-versions";
 import type { RestoredJournal } from "@/db/restore-comparison";
 import { SYNCED_TABLES, type SyncedTable } from "@/db/synced-tables";
 import { groupItems } from "@/domain/batches";
-import { parseRecord } from "@/sync/records/parse-record";
+import { parseRecords } from "@/sync/records/parse-records";
 
 import { ArchiveError } from "./archive-error";
 
@@ -68,15 +68,15 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function parseRecords({ records }: JournalDocument): RestoredJournal["records"] {
+function parseTables({ records }: JournalDocument): RestoredJournal["records"] {
   const usedIds = new Set<string>();
 
   function parseTable<Table extends SyncedTable>(table: Table): RecordVersion<Table>[] {
     return (records[table] ?? []).map(({ id, updatedAt, ...fields }, index) => {
       // The schema requires both keys. `restoreArchive` replaces these placeholders.
       const keyFields = table === "media" ? { remoteKey: id, wrappedFileKey: "" } : {};
-      const payload = JSON.stringify({ ...fields, ...keyFields });
-      const version = parseRecord(table, { id, type: table, updatedAt, deletedAt: null, payload });
+      const record = { id, type: table, updatedAt, deletedAt: null, fields: { ...fields, ...keyFields } };
+      const [version] = parseRecords(table, [record]).versions;
       if (!version || usedIds.has(id)) throw new ArchiveError("invalid-record", `records.${table}.${index}`);
       usedIds.add(id);
       return version;
@@ -107,7 +107,7 @@ export function parseJournalFile(bytes: Uint8Array): JournalFile {
 
   const { data, error } = documentSchema.safeParse(json);
   if (error) throw new ArchiveError("invalid-record", error.issues[0]?.path.join("."));
-  return { ...data, records: parseRecords(data) };
+  return { ...data, records: parseTables(data) };
 }
 
 export function countVaultItems({ records }: JournalFile): number {

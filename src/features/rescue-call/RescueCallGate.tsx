@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { IsCallScreenShownContext } from "@/components/call-screen-context";
 import { useDatabase } from "@/db/hooks/database-context";
+import { useSettingQuery } from "@/db/hooks/use-setting";
+import { IS_ONBOARDED_SETTING } from "@/domain/app-settings";
 import { useServices } from "@/services/services-context";
 import { useObservable } from "@/services/use-observable";
 import { NEUTRAL_SCREEN_COLORS } from "@/theme/call-theme";
@@ -19,6 +21,7 @@ export function RescueCallGate({ children }: { children: ReactNode }): ReactNode
   const [controller] = useState(() => createCallController(database, services));
   const call = useObservable(controller.call);
   const isInBackground = useObservable(services.appStatus) === "background";
+  const isOnboarded = useSettingQuery(IS_ONBOARDED_SETTING).data;
   const isScreenShown = call?.isScreenShown === true;
 
   // A launch into a call mounts nothing of the journal. Once mounted it stays, so that a call loses no open form.
@@ -28,10 +31,13 @@ export function RescueCallGate({ children }: { children: ReactNode }): ReactNode
   useEffect(() => controller.connect(), [controller]);
 
   useEffect(() => {
+    const { device, quickAction } = services;
+    if (device.isTablet || isOnboarded === undefined) return;
     // A launcher without shortcuts rejects. The set-up screen offers the same call.
-    if (!services.device.isTablet)
-      void Promise.allSettled([services.quickAction.register(QUICK_ACTION_TITLE)]);
-  }, [services]);
+    void Promise.allSettled([
+      isOnboarded ? quickAction.register(QUICK_ACTION_TITLE) : quickAction.unregister(),
+    ]);
+  }, [isOnboarded, services]);
 
   return (
     <CallControllerContext value={controller}>

@@ -7,6 +7,7 @@ import { PortalHost } from "@/components/Portal";
 import { ToastHost } from "@/components/ToastHost";
 import { AccountProvider } from "@/features/account/AccountProvider";
 import { AppLockGate } from "@/features/app-lock/AppLockGate";
+import { ArchiveFileCleanup } from "@/features/backup/ArchiveFileCleanup";
 import { BadgeCelebration } from "@/features/badges/BadgeCelebration";
 import { MediaFileCleanup } from "@/features/media/MediaFileCleanup";
 import { DistanceUpdater } from "@/features/places/DistanceUpdater";
@@ -43,6 +44,7 @@ export function RootLayout(): ReactNode {
               <ReminderScheduler />
               <DistanceUpdater />
               <MediaFileCleanup />
+              <ArchiveFileCleanup />
               <VaultMaintenance />
             </AccountProvider>
           </AppearanceProvider>
