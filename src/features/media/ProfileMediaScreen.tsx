@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ScrollView } from "react-native";
 
@@ -6,7 +6,7 @@ import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
-import { QueryContent } from "@/components/QueryContent";
+import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import { ScreenContainer } from "@/components/ScreenContainer";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import type { Option } from "@/components/SegmentedControl";
@@ -32,26 +32,7 @@ export function ProfileMediaScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useProfileMediaQuery(id);
   if (query.data) return <MediaBrowser profileId={id} profileMedia={query.data} />;
-
-  return (
-    <ScreenContainer header={<ScreenHeader navigation="back" overline="Your journal" title="Media" />}>
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon="person-outline"
-            title="This profile isn't here"
-            message="Its photos come back if you restore it."
-          >
-            <Button
-              variant="secondary"
-              label="Open Recently deleted"
-              onPress={() => router.push("/settings/recently-deleted")}
-            />
-          </EmptyState>
-        )}
-      </QueryContent>
-    </ScreenContainer>
-  );
+  return <MissingRecordScreen recordType="profile" query={query} />;
 }
 
 function MediaBrowser({

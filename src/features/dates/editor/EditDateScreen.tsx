@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
+import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import { readDateDetails } from "@/db/date-entries";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import type { StoredDateDetails } from "@/domain/date-entry";
 import { datePrefillSchema } from "@/domain/date-form";
 
 import { DateForm } from "./DateForm";
-import { MissingDateScreen } from "./MissingDateScreen";
 
 /** The optional `status` parameter preselects a status, as "Rate it" does. */
 export function EditDateScreen(): ReactNode {
@@ -25,6 +25,6 @@ export function EditDateScreen(): ReactNode {
       defaultValues={{ ...initialDate, status: status ?? initialDate.status }}
     />
   ) : (
-    <MissingDateScreen query={query} />
+    <MissingRecordScreen recordType="date" query={query} />
   );
 }

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import { findRecord } from "@/db/records";
 import { createNewDateValues, datePrefillSchema } from "@/domain/date-form";
 import { useServices } from "@/services/services-context";
 
 import { DateForm } from "./DateForm";
-import { MissingDateScreen } from "./MissingDateScreen";
 
 export function NewDateScreen(): ReactNode {
   const { clock } = useServices();
@@ -18,7 +18,8 @@ export function NewDateScreen(): ReactNode {
     return profile && { id: profile.id, name: profile.name };
   });
 
-  if (profileId && personQuery.data === undefined) return <MissingDateScreen query={personQuery} />;
+  if (profileId && personQuery.data === undefined)
+    return <MissingRecordScreen recordType="date" query={personQuery} />;
   return (
     <DateForm
       storedDate={null}

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import { IconButton } from "@/components/IconButton";
 import { MenuSheet } from "@/components/MenuSheet";
+import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import type { ProfileOverview } from "@/db/profile-overview";
 import type { Flag } from "@/domain/flag";
 import { FlagSheet } from "@/features/ratings/FlagSheet";
@@ -11,7 +12,6 @@ import { RatingsSection } from "@/features/ratings/RatingsSection";
 import { ScoresSheet } from "@/features/ratings/ScoresSheet";
 import { useIsTwoPane } from "@/theme/layout";
 
-import { MissingProfileScreen } from "../MissingProfileScreen";
 import { useProfileOverviewQuery } from "../use-profile-overview-query";
 import { OneColumnProfile, type ProfileSection } from "./OneColumnProfile";
 import type { ProfileLayoutProps } from "./profile-layout-props";
@@ -23,7 +23,11 @@ type OpenSheet = { type: "menu" } | { type: "scores" } | { type: "flag"; flag?: 
 export function ProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useProfileOverviewQuery(id);
-  return query.data ? <LoadedProfile overview={query.data} /> : <MissingProfileScreen query={query} />;
+  return query.data ? (
+    <LoadedProfile overview={query.data} />
+  ) : (
+    <MissingRecordScreen recordType="profile" query={query} />
+  );
 }
 
 function LoadedProfile({ overview }: { overview: ProfileOverview }): ReactNode {

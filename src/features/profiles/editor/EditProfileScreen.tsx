@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
+import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import { navigateBack } from "@/components/navigate-back";
 import { restoreProfile } from "@/db/deleted-profiles";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
@@ -9,7 +10,6 @@ import { getChangedFields } from "@/domain/changed-fields";
 import type { Profile } from "@/domain/profile";
 import type { ProfileDetails } from "@/domain/profile-form";
 
-import { MissingProfileScreen } from "../MissingProfileScreen";
 import { useProfileOverviewQuery } from "../use-profile-overview-query";
 import { ProfileForm } from "./ProfileForm";
 
@@ -24,7 +24,7 @@ export function EditProfileScreen(): ReactNode {
   return initialProfile ? (
     <ProfileEditor initialProfile={initialProfile} focusedField={focus} />
   ) : (
-    <MissingProfileScreen query={query} />
+    <MissingRecordScreen recordType="profile" query={query} />
   );
 }
 

@@ -1,11 +1,7 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { QueryContent } from "@/components/QueryContent";
-import { ScreenContainer } from "@/components/ScreenContainer";
-import { ScreenHeader } from "@/components/ScreenHeader";
+import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import { findRecord } from "@/db/records";
@@ -23,27 +19,7 @@ export function EditReminderScreen(): ReactNode {
   if (!initialReminder && query.data) setInitialReminder(query.data);
 
   if (initialReminder) return <ReminderEditor initialReminder={initialReminder} />;
-  return (
-    <ScreenContainer
-      header={<ScreenHeader navigation="close" overline="Little nudges" title="Edit reminder" />}
-    >
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon="notifications-outline"
-            title="This reminder isn't here"
-            message="It may have been deleted on another device."
-          >
-            <Button
-              variant="secondary"
-              label="See all reminders"
-              onPress={() => router.dismissTo("/reminders")}
-            />
-          </EmptyState>
-        )}
-      </QueryContent>
-    </ScreenContainer>
-  );
+  return <MissingRecordScreen recordType="reminder" query={query} />;
 }
 
 function ReminderEditor({ initialReminder }: { initialReminder: Reminder }): ReactNode {
