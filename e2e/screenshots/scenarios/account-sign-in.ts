@@ -1,14 +1,12 @@
 import { createAccount } from "../../support/account-steps";
 import { delayRequests, routeToInMemoryServer } from "../../support/in-memory-api";
 import type { Scenario } from "../scenario";
+import { createStateCapture } from "../state-capture";
 
 export const runScenario: Scenario = async (app, captureScreen) => {
   const { page } = app;
   const server = await routeToInMemoryServer(page);
-  async function captureState(text: string, screenName: string) {
-    await page.getByText(text, { exact: true }).waitFor();
-    await captureScreen(screenName);
-  }
+  const captureState = createStateCapture(app, captureScreen);
   async function createAccountAndSignOut(options?: { isSecondAccount: boolean }) {
     await app.openPath("/account");
     const recoveryCode = await createAccount(app, options);
@@ -45,8 +43,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureState("One more step", "recovery-code");
   await app.fillField("Recovery code", firstRecoveryCode);
   await app.tapButton("Unlock my journal");
-  await page.getByText("isn't this account's").waitFor();
-  await captureScreen("wrong-code");
+  await captureState("isn't this account's", "wrong-code");
   await app.tapButton("Back");
 
   server.state.passkeys.clear();

@@ -1,22 +1,19 @@
 import { createAccount } from "../../support/account-steps";
 import { delayRequests, routeToInMemoryServer } from "../../support/in-memory-api";
+import { expectText } from "../../support/visible-text";
 import type { Scenario } from "../scenario";
+import { createStateCapture } from "../state-capture";
 
 export const runScenario: Scenario = async (app, captureScreen) => {
   const { page } = app;
   await routeToInMemoryServer(page);
-  const waitForText = (text: string | RegExp) =>
-    page.getByText(text).filter({ visible: true }).last().waitFor();
-  async function captureState(text: string, screenName: string) {
-    await waitForText(text);
-    await captureScreen(screenName);
-  }
+  const captureState = createStateCapture(app, captureScreen);
 
   await app.runPreviewAction("Load demo journal");
   const resumeUploads = await delayRequests(page, "/api/media?*");
   await app.openPath("/account");
   await createAccount(app);
-  await waitForText("Your journal is in sync");
+  await expectText(app, "Your journal is in sync");
   await app.tapButton("Open my journal");
   await app.tapButton("Settings");
   await app.tapButton(/^Account/);
@@ -37,7 +34,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
 
   await app.tapButton("Sign in");
   await app.tapButton("Sign in with a passkey");
-  await waitForText("Your journal is in sync");
+  await expectText(app, "Your journal is in sync");
   await app.openPath("/account");
   await app.tapButton(/^Sign out/);
   await captureState("not on this device", "missing-originals");

@@ -1,14 +1,12 @@
 import { createAccount } from "../../support/account-steps";
 import { delayRequests, routeToInMemoryServer } from "../../support/in-memory-api";
 import type { Scenario } from "../scenario";
+import { createStateCapture } from "../state-capture";
 
 export const runScenario: Scenario = async (app, captureScreen) => {
   const { page } = app;
   const server = await routeToInMemoryServer(page);
-  async function captureState(text: string, screenName: string) {
-    await page.getByText(text, { exact: true }).filter({ visible: true }).last().waitFor();
-    await captureScreen(screenName);
-  }
+  const captureState = createStateCapture(app, captureScreen);
 
   await app.runPreviewAction("Load demo journal");
   await app.tapButton("Settings");
@@ -17,8 +15,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
 
   const resumePush = await delayRequests(page, "/api/sync/push");
   await createAccount(app);
-  await page.getByText("left to back up").filter({ visible: true }).last().waitFor();
-  await captureScreen("first-sync");
+  await captureState("left to back up", "first-sync");
   const { recordQuotaBytes } = server.state;
   server.state.recordQuotaBytes = 1;
   resumePush();
@@ -39,7 +36,22 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   const resumePull = await delayRequests(page, "/api/sync/pull*");
   await app.tapButton("Sync now");
   await captureState("Syncing…", "syncing");
+  const [token] = server.state.sessions.keys();
+  const record = {
+    id: crypto.randomUUID(),
+    type: "flags",
+    updatedAt: 1,
+    deletedAt: null,
+    ciphertext: "AAAA",
+  };
+  server.handleRequest({
+    method: "POST",
+    url: "/sync/push",
+    headers: { authorization: `Bearer ${token}` },
+    body: { records: [record] },
+  });
   resumePull();
+  await captureState("1 item can't be opened here", "unreadable-record");
 
   await page.route("/api/sync/**", (route) => route.fulfill({ status: 500 }));
   await app.tapButton("Sync now");

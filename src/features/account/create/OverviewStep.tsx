@@ -21,7 +21,7 @@ function confirmSecondAccount(): Promise<boolean> {
   return confirmAction({
     title: "Copy this journal to a new account?",
     message:
-      "The journal on this device came from another account. The new one gets a copy of it, and its own recovery code.",
+      "The journal on this device came from another account. The new one gets a copy of it and its own recovery code. Hold on to the old code too, because this device will forget it.",
     confirmLabel: "Copy to a new account",
   });
 }

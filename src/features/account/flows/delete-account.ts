@@ -1,12 +1,14 @@
+import { isAccountSecret } from "@/db/account-secret";
 import { hasErrorCode } from "@/services/api-errors";
 
 import type { AccountContext } from "./account-context";
 import { requestRegistrationOptions } from "./register-passkey";
 
-/** True only when the server confirms that no account has the journal's secret. It needs no session. */
+/** True only when the server confirms that the journal's account no longer exists. It needs no session. */
 export async function isAccountDeleted(context: AccountContext): Promise<boolean> {
   const secret = await context.keyRing.readRootSecret();
-  if (!secret) return false;
+  // A secret that replaced a lost one never had an account, so the server's answer would prove nothing.
+  if (!secret || !(await isAccountSecret(context.database, secret.id))) return false;
   return requestRegistrationOptions(context, "recovery", secret).then(
     () => false,
     (error: unknown) => hasErrorCode(error, "invalid_recovery_token"),

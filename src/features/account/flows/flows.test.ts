@@ -15,7 +15,7 @@ import { generateRootSecret } from "@/crypto/root-secret";
 import { readAccount } from "@/db/account";
 import { openDatabase } from "@/db/open-database";
 
-import { deleteAccount } from "./delete-account";
+import { deleteAccount, isAccountDeleted } from "./delete-account";
 import { joinAccount } from "./join-account";
 import { registerPasskey } from "./register-passkey";
 import { authenticatePasskey, verifyAvailableSecret, verifySecret } from "./sign-in";
@@ -181,6 +181,14 @@ describe("deleting an account", () => {
     server.revokeSessions();
 
     await expect(deleteAccount(phone)).rejects.toMatchObject({ code: "unauthorized" });
+  });
+
+  it("does not take an abandoned secret for a deleted account", async () => {
+    const { phone } = await createDevicePair();
+    phone.services.secureStore.secrets.clear();
+    await createAccountContext(phone).keyRing.abandonMissingSecret();
+
+    expect(await isAccountDeleted(phone)).toBe(false);
   });
 
   it("stays signed in when offline", async () => {

@@ -33,7 +33,7 @@ export function OtherAccountStep({ state, onMerge, onReplace, onCancel }: OtherA
     <PromptStep
       icon="swap-horizontal"
       title="This is a different account"
-      message="The journal on this device came from another account. Nothing has been uploaded yet. What should happen to it?"
+      message="The journal on this device came from another account. Nothing has been uploaded yet."
       state={state}
       primaryAction={{ label: "Add it to this account", onPress: onMerge }}
       destructiveAction={{ label: "Remove it from this device", onPress: confirmReplacement }}

@@ -31,7 +31,7 @@ function SignInSteps(): ReactNode {
         <PromptStep
           icon="key"
           title="Welcome back"
-          message="Your passkey brings your journal to this device. Anything you've written here is added to it."
+          message="Your passkey brings your journal here. Anything already on this device joins it."
           state={flow}
           primaryAction={{ label: "Sign in with a passkey", onPress: flow.signInWithPasskey }}
           secondaryAction={{ label: "Lost it? Use your recovery code", onPress: flow.startRecovery }}
@@ -73,7 +73,7 @@ function SignInSteps(): ReactNode {
         <PromptStep
           icon="shield-checkmark"
           title="Your Vault comes too"
-          message="Everything in it joins this account, and the account's recovery code opens it from now on."
+          message="Everything in it joins this account. From now on, it opens with the account's recovery code instead of the old one."
           state={flow}
           primaryAction={{ label: "Unlock and continue", onPress: () => flow.shareVault(step.session) }}
           secondaryAction={cancelAction}
