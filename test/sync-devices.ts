@@ -56,7 +56,7 @@ export async function createSyncDevice({ clockOffsetMs = 0 } = {}) {
   return device;
 }
 
-export type SyncDevice = Awaited<ReturnType<typeof createSyncDevice>>;
+type SyncDevice = Awaited<ReturnType<typeof createSyncDevice>>;
 
 /** Two devices of one account, both up to date. */
 export async function createSyncedPair(tabletOptions?: { clockOffsetMs: number }) {

@@ -1,7 +1,7 @@
 import { ApiError, hasErrorCode, NetworkError } from "@/services/api-errors";
 
 /** "offline" also covers an unreachable server. Sync retries after every failure. */
-export type SyncFailure = "offline" | "quota-exceeded" | "failed";
+type SyncFailure = "offline" | "quota-exceeded" | "failed";
 export type SyncPhase = "idle" | "syncing" | SyncFailure;
 
 export interface SyncProgress {

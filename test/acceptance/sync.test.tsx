@@ -1,5 +1,5 @@
 import { signInTestDevices, syncTestDevices } from "@test/factories/account";
-import { addDateEntry, addProfile } from "@test/factories/journal";
+import { addDateEntry, addProfile, addReminder } from "@test/factories/journal";
 import { addKeyedMedia, findPlaintextFiles, readMediaBytes } from "@test/factories/vault";
 import {
   advanceTime,
@@ -47,6 +47,17 @@ it("a past year opened on one device shows the same figures on another after one
 
   await expectTwoDatesIn2026(tablet);
   expect(await findRecord(tablet.database, "date_entries", dateId)).toMatchObject({ status: "cancelled" });
+});
+
+it("a reminder that arrives by sync is scheduled", async () => {
+  const { phone, tablet, profileId } = await createAccountDevices();
+  await addReminder(phone.database, { profileId });
+  await renderApp(tablet, "/settings");
+  await syncTestDevices(phone);
+
+  await advanceTime(MINUTE_MS);
+
+  expect(await tablet.services.notifier.listIds()).toHaveLength(1);
 });
 
 it("a guest's journey makes no request", async () => {

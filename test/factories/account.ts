@@ -17,7 +17,7 @@ interface Device {
 }
 
 /** Returns a verified session of the account that uses `secret`, without a passkey ceremony. */
-export function createServerSession({ state }: InMemoryServer, { recoveryToken }: RootSecret) {
+function createServerSession({ state }: InMemoryServer, { recoveryToken }: RootSecret) {
   const account = findAccount(state, recoveryToken) ?? createAccount(state, randomUUID(), recoveryToken);
   return startSession(state, { account, publicKey: new Uint8Array(), wrappedSecret: null }, true).body;
 }

@@ -6,7 +6,7 @@ import type { CoreServices } from "@/services/services";
 import { createInMemoryServer, type InMemoryServer, type ServerRequest } from "../server/in-memory-server";
 import type { ServerResponse } from "../server/state";
 
-export interface FakeNetwork {
+interface FakeNetwork {
   /** Assign one server to several devices to connect them. */
   server: InMemoryServer;
   /** Replace it to delay, fail or alter a request. `deliver` passes the request to the server. */

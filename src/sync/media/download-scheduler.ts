@@ -18,7 +18,7 @@ export interface MediaDownloads {
   ): Promise<DownloadResult>;
 }
 
-export interface DownloadScheduler extends MediaDownloads {
+interface DownloadScheduler extends MediaDownloads {
   runThumbnailDownloads(): Promise<void>;
 }
 

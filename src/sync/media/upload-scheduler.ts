@@ -7,7 +7,7 @@ import type { SyncSession } from "../sync-session";
 import { classifyFailure, IDLE_UPLOAD_STATUS, type UploadStatus } from "../sync-status";
 import { uploadQueuedMedia } from "./upload-media";
 
-export interface UploadScheduler {
+interface UploadScheduler {
   /** Uploads the queued items. Failed items wait for their retry. Never rejects. */
   runUploads(): Promise<void>;
   /** Also uploads the failed items. Never rejects. */

@@ -25,7 +25,7 @@ export interface PulledPage {
   savedYears: SavedYear[];
 }
 
-export interface PushResult {
+interface PushResult {
   epoch: string;
   acceptedIds: string[];
   winners: ReceivedRecord[];
