@@ -1,9 +1,10 @@
 import { createTestDatabase } from "@test/database";
 import { createStart, saveDate } from "@test/factories/dates";
 import { addDateEntry, addProfile } from "@test/factories/journal";
+import { createSyncedPair, syncDevices } from "@test/sync-devices";
 
 import { listEarnedBadges } from "./badges";
-import { deleteDateEntry, readDateDetails } from "./date-entries";
+import { deleteDateEntry, readDateDetails, restoreDateEntry } from "./date-entries";
 import { deleteProfile, purgeProfile } from "./deleted-profiles";
 import { findRecord } from "./records";
 
@@ -83,6 +84,41 @@ describe("places", () => {
     const date = await saveDate(database, { place: CAFE });
 
     expect((await saveDate(database, { place: null }, date)).place).toBeNull();
+  });
+
+  it.each([
+    ["cleared", null, []],
+    ["replaced", CAFE, [{ name: CAFE.name }]],
+  ])("purges a place that is %s on its only date", async (_description, place, expectedPlaces) => {
+    const database = await createTestDatabase();
+    const date = await saveDate(database, { place: { ...CAFE, name: "Theo's flat" } });
+
+    await saveDate(database, { place }, date);
+
+    expect(await database.selectRows("SELECT name FROM places")).toEqual(expectedPlaces);
+  });
+
+  it("keeps a cleared place for a deleted date that is restored later", async () => {
+    const database = await createTestDatabase();
+    const deletedDate = await saveDate(database, { place: CAFE });
+    await database.runTransaction((transaction) => deleteDateEntry(transaction, deletedDate.id));
+    await saveDate(database, { place: null }, await saveDate(database, { place: CAFE }));
+
+    await database.runTransaction((transaction) => restoreDateEntry(transaction, deletedDate.id));
+
+    expect((await readDateDetails(database, deletedDate.id)).place).toEqual(CAFE);
+  });
+
+  it("keeps a cleared place that an unsynced date on another device uses", async () => {
+    const { phone, tablet } = await createSyncedPair();
+    const phoneDate = await saveDate(phone.database, { place: CAFE });
+    await syncDevices(phone, tablet);
+    const tabletDate = await saveDate(tablet.database, { place: CAFE });
+    await saveDate(phone.database, { place: null }, phoneDate);
+
+    await syncDevices(tablet, phone, tablet, phone);
+
+    expect((await readDateDetails(phone.database, tabletDate.id)).place).toEqual(CAFE);
   });
 
   it("keeps the id of a place that a sync has not delivered yet", async () => {

@@ -10,7 +10,7 @@ import {
   saveDateReminder,
 } from "./date-reminders";
 import { restoreProfile } from "./deleted-profiles";
-import { correctPlaceName, findOrCreatePlace } from "./places";
+import { correctPlaceName, findOrCreatePlace, purgePlaceIfUnused } from "./places";
 import { createProfile } from "./profiles";
 import { deleteRecord, findRecord, restoreRecord, saveRecord, selectRecords } from "./records";
 
@@ -65,27 +65,26 @@ export async function saveDateEntry(
 
   const profileId = await ensureProfile(transaction, person);
   if (place && stored?.place) await correctPlaceName(transaction, stored.place, place);
+  const previousPlaceId = (await findRecord(transaction, "date_entries", id))?.placeId ?? null;
+  // An unedited place keeps its id, even when a sync has delivered the date but not yet the place's row.
+  const placeId =
+    place === stored?.place ? previousPlaceId : place && (await findOrCreatePlace(transaction, place));
+
   await saveRecord(transaction, "date_entries", id, {
     profileId,
     startAt: start.timestamp,
     utcOffsetMinutes: start.utcOffsetMinutes,
-    placeId:
-      place === stored?.place
-        ? await readPlaceId(transaction, id)
-        : place && (await findOrCreatePlace(transaction, place)),
+    placeId,
     notes,
     rating: status === "done" ? rating : null,
     status,
     createdAt: initial?.createdAt ?? transaction.now,
   });
+  if (previousPlaceId !== null && previousPlaceId !== placeId)
+    await purgePlaceIfUnused(transaction, previousPlaceId);
   await saveDateReminder(transaction, { id, profileId }, details, stored);
   if (status === "done") await awardBadges(transaction, id);
   return id;
-}
-
-/** An unedited place keeps its id, even when a sync has delivered the date but not yet the place's row. */
-async function readPlaceId(reader: Reader, dateId: string): Promise<string | null> {
-  return (await findRecord(reader, "date_entries", dateId))?.placeId ?? null;
 }
 
 export async function setDateStatus(

@@ -2,6 +2,7 @@ import { getPlaceKey, type PlaceFields } from "@/domain/place";
 
 import type { Transaction } from "./database";
 import { insertRecord, selectRecords, updateRecord } from "./records";
+import { purgeRows } from "./tombstones";
 
 /** Returns the id of the place with the same normalized name and address, which is created when there is none. */
 export async function findOrCreatePlace(transaction: Transaction, place: PlaceFields): Promise<string> {
@@ -32,4 +33,14 @@ export async function correctPlaceName(
     placeKey,
   ]);
   for (const { id } of rows) await updateRecord(transaction, "places", id, { name: place.name });
+}
+
+/** A place can name a person ("Theo's flat"), so it must not outlive its dates. A deleted date keeps it, for a restore. */
+export function purgePlaceIfUnused(transaction: Transaction, placeId: string): Promise<void> {
+  return purgeRows(
+    transaction,
+    "places",
+    "id = ? AND NOT EXISTS (SELECT 1 FROM date_entries WHERE placeId = places.id)",
+    [placeId],
+  );
 }
