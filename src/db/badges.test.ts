@@ -106,6 +106,15 @@ describe("progress", () => {
     expect((await findEntry("same_place_3")).progress).toBe(2);
   });
 
+  it("finds the most visited place after many that were visited less", async () => {
+    const profileId = await addProfile(database);
+    for (const name of ["A", "B", "C", "D", "D", "E", "E", "F", "F", "F"]) {
+      await addDateEntry(database, profileId, { placeId: await addPlace(database, { name }) });
+    }
+
+    expect((await findEntry("same_place_3")).progress).toBe(3);
+  });
+
   it("waits for the next date when a condition is met in between", async () => {
     await logDates(database, [{}]);
     await addFlag(database, await addProfile(database));

@@ -10,6 +10,7 @@ import {
 import type { DateStatus, DateSummary } from "@/domain/date-entry";
 import { type LocalDay, splitLocalDay } from "@/domain/local-time";
 
+import { HAS_PROFILE_SQL } from "./counted-rows";
 import type { Reader } from "./database";
 import { VISIBLE_DATES_SQL } from "./date-summaries";
 import { COVER_PATH_SQL, listMemories } from "./media";
@@ -73,8 +74,7 @@ export function countDatesByMonth(reader: Reader): Promise<MonthDateCount[]> {
        sum(dayDateCount) AS dateCount
      FROM (
        SELECT localDay, count(*) AS dayDateCount FROM date_entries INDEXED BY date_entries_by_day
-       WHERE deletedAt IS NULL AND status <> 'cancelled'
-         AND profileId IN (SELECT id FROM profiles WHERE deletedAt IS NULL)
+       WHERE deletedAt IS NULL AND status <> 'cancelled' AND ${HAS_PROFILE_SQL}
        GROUP BY localDay
      )
      GROUP BY year, month`,

@@ -1,6 +1,6 @@
 // Sync can deliver an undeleted row of a deleted or purged profile. Such profiles are few, so excluding them is
 // about twice as fast as looking each row's profile up.
-const HAS_PROFILE_SQL = `profileId NOT IN (
+export const HAS_PROFILE_SQL = `profileId NOT IN (
   SELECT id FROM profiles WHERE deletedAt IS NOT NULL UNION ALL SELECT id FROM tombstones WHERE type = 'profiles'
 )`;
 

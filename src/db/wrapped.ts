@@ -26,9 +26,16 @@ export type StoryResult = { status: "ready"; story: WrappedStory } | { status: S
 
 /** Returns each year before `currentYear` that has a done date, a flag or a saved copy, latest first. */
 export function listPastYears(reader: Reader, currentYear: number): Promise<PastYear[]> {
+  // `firstDays` seeks the first date of each year in the index, instead of reading every date.
   return reader.selectRows(
-    `SELECT year, savedAt
-     FROM (SELECT DISTINCT CAST(substr(localDay, 1, 4) AS INTEGER) AS year FROM (${COUNTED_DATES_SQL})
+    `WITH RECURSIVE firstDays (day) AS (
+       SELECT min(localDay) FROM (${COUNTED_DATES_SQL})
+       UNION
+       SELECT (SELECT min(localDay) FROM (${COUNTED_DATES_SQL}) WHERE localDay > substr(day, 1, 4) || '-12-31')
+       FROM firstDays WHERE day IS NOT NULL
+     )
+     SELECT year, savedAt
+     FROM (SELECT CAST(substr(day, 1, 4) AS INTEGER) AS year FROM firstDays
            UNION SELECT DISTINCT CAST(substr(localDay, 1, 4) AS INTEGER) FROM (${COUNTED_FLAGS_SQL})
            UNION SELECT year FROM wrapped_years)
      LEFT JOIN wrapped_years USING (year)

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from "./calendar";
 import type { ZodiacSign } from "./zodiac";
 
 /** The number of done dates on one local day. `dayNumber` counts from 1 January 1970. */
@@ -23,7 +24,6 @@ const ELEMENTS_BY_SIGN: Record<ZodiacSign, ZodiacElement> = {
   pisces: "water",
 };
 
-const DAYS_PER_WEEK = 7;
 const SATURDAY_INDEX = 5;
 /** The day number of Monday, 29 December 1969. */
 const FIRST_MONDAY = -3;

@@ -83,3 +83,9 @@ export const BADGE_DEFINITIONS: BadgeDefinition[] = [
 export function findBadgeDefinitions(codes: string[]): BadgeDefinition[] {
   return BADGE_DEFINITIONS.filter(({ code }) => codes.includes(code));
 }
+
+export function getHighestTarget(metric: BadgeMetric): number {
+  return Math.max(
+    ...BADGE_DEFINITIONS.filter((badge) => badge.metric === metric).map(({ target }) => target),
+  );
+}

@@ -16,7 +16,7 @@ export const DATE_TABLES = `
   );
   CREATE INDEX date_entries_by_profile ON date_entries (profileId, deletedAt, status, startAt, utcOffsetMinutes);
   CREATE INDEX date_entries_by_day ON date_entries (localDay, deletedAt, status, profileId);
-  CREATE INDEX date_entries_by_place ON date_entries (placeId, deletedAt, status, profileId, rating);
+  CREATE INDEX date_entries_by_place ON date_entries (placeId, deletedAt, status, profileId, rating, startAt);
   CREATE INDEX planned_date_entries ON date_entries (startAt) WHERE status = 'planned' AND deletedAt IS NULL;
 
   CREATE TABLE places (
