@@ -20,16 +20,19 @@ interface DayAgendaProps {
   onAddDate(): void;
 }
 
+function getEmptyDayTexts(day: LocalDay, today: LocalDay): { title: string; subtitle: string } {
+  if (day < today) return { title: "Log a date", subtitle: "No dates on this day" };
+  if (day > today) return { title: "Plan a date", subtitle: "Nothing planned yet" };
+  return { title: "Plan or log a date", subtitle: "No dates today" };
+}
+
 /** The dates, birthdays and memories of one day. */
 export function DayAgenda({ day, today, birthdays, onAddDate }: DayAgendaProps): ReactNode {
   const query = useDatabaseQuery(
     ["dayDates", day],
     (reader) => listDatesInRange(reader, { firstDay: day, lastDay: day }),
-    {
-      keepsPreviousData: true,
-    },
+    { keepsPreviousData: true },
   );
-  const isPast = day < today;
 
   return (
     <>
@@ -48,12 +51,7 @@ export function DayAgenda({ day, today, birthdays, onAddDate }: DayAgendaProps):
               <DateRow key={date.id} date={date} today={today} groupedBy="day" />
             ))}
             {dates.length === 0 && (
-              <ListRow
-                icon="add"
-                title={isPast ? "Log a date" : "Plan a date"}
-                subtitle={isPast ? "No dates on this day" : "Nothing planned yet"}
-                onPress={onAddDate}
-              />
+              <ListRow icon="add" {...getEmptyDayTexts(day, today)} onPress={onAddDate} />
             )}
           </ListCard>
         )}

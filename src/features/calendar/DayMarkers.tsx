@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "center",
     columnGap: SPACING.md,
+    marginHorizontal: -SPACING.sm,
     paddingTop: 2,
   },
   legendItem: { flexDirection: "row", alignItems: "center", gap: 5 },
