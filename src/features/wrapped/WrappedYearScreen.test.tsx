@@ -191,9 +191,12 @@ describe("music", () => {
 });
 
 describe("sharing", () => {
+  const RETENTION_MS = 10_000;
+  const getSharedUri = () => device.services.sharing.shareFile.mock.calls[0][0];
   const getCard = () => screen.getByTestId("share-card", { includeHiddenElements: true });
 
   beforeEach(async () => {
+    device.services.sharedFileRetentionMs = RETENTION_MS;
     await renderApp(device, "/wrapped/2026");
     await pressButton("Share");
   });
@@ -209,23 +212,28 @@ describe("sharing", () => {
     expect(getCard()).not.toHaveTextContent(/Theo/);
   });
 
-  it.each(["succeeds", "fails"])(
-    "hands over a 1080 × 1920 image and deletes it when sharing %s",
-    async (outcome) => {
-      const { sharing, fileStore } = device.services;
-      let sharedSize;
-      sharing.shareFile.mockImplementation(async (uri) => {
-        sharedSize = JSON.parse(Buffer.from(await fileStore.readFile(uri)).toString());
-        if (outcome === "fails") throw new Error("No activity found");
-      });
+  it("keeps a 1080 × 1920 image for as long as the receiving app may read it", async () => {
+    await pressButton("Share image");
 
-      await pressButton("Share image");
+    await advanceTime(RETENTION_MS / 2);
 
-      expect(sharedSize).toEqual({ width: 1080, height: 1920 });
-      expect(await fileStore.getByteCount(sharing.shareFile.mock.calls[0][0])).toBeNull();
-      expect(screen.queryAllByText("The image couldn't be shared. Try again.")).toHaveLength(
-        outcome === "fails" ? 1 : 0,
-      );
-    },
-  );
+    const bytes = await device.services.fileStore.readFile(getSharedUri());
+    expect(JSON.parse(Buffer.from(bytes).toString())).toEqual({ width: 1080, height: 1920 });
+  });
+
+  it("deletes the image after the retention time", async () => {
+    await pressButton("Share image");
+
+    await advanceTime(RETENTION_MS);
+
+    expect(await device.services.fileStore.getByteCount(getSharedUri())).toBeNull();
+  });
+
+  it("reports a failure", async () => {
+    device.services.sharing.shareFile.mockRejectedValue(new Error("No activity found"));
+
+    await pressButton("Share image");
+
+    expect(screen.getByText("The image couldn't be shared. Try again.")).toBeOnTheScreen();
+  });
 });
