@@ -36,7 +36,7 @@ function SignOutForm(): ReactNode {
 
   const { isPending, error, signOut } = useSignOutAction({
     keepsJournal,
-    successMessage: keepsJournal ? "Signed out. Your journal is still here." : null,
+    successMessage: "Signed out. Your journal is still here.",
     async confirmAndEndSession() {
       const isSynced = !keepsJournal && (await engine.syncNow());
       const confirmation = getSignOutConfirmation(

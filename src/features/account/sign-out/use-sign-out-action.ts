@@ -13,7 +13,8 @@ interface SignOutOptions {
   keepsJournal: boolean;
   /** Resolves to false when the user cancels. */
   confirmAndEndSession(): Promise<boolean>;
-  successMessage: string | null;
+  /** Shown when the journal is kept. Removing it leads to the welcome screen instead. */
+  successMessage: string;
 }
 
 /** The session ends before the journal is erased, so an interruption leaves a whole journal and sync writes nothing back. */
@@ -30,12 +31,12 @@ export function useSignOutAction({
     if (!(await confirmAndEndSession())) return;
     if (keepsJournal) {
       router.dismissTo("/account");
+      showToast({ message: successMessage });
     } else {
       await eraseJournal(database, services);
       router.dismissTo("/");
       await database.runTransaction((transaction) => writeSetting(transaction, IS_ONBOARDED_SETTING, false));
     }
-    if (successMessage) showToast({ message: successMessage });
   }
 
   return { isPending, error, signOut: () => runAction(signOut) };

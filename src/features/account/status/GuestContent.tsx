@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
 
@@ -35,9 +36,9 @@ export function GuestContent({ summary }: { summary: SyncSummary }): ReactNode {
 
 export function GuestActions(): ReactNode {
   return (
-    <>
-      <Button icon="key-outline" label="Create account" onPress={() => router.push("/account/create")} />
+    <ButtonRow>
+      <Button label="Create account" onPress={() => router.push("/account/create")} />
       <Button variant="secondary" label="Sign in" onPress={() => router.push("/account/sign-in")} />
-    </>
+    </ButtonRow>
   );
 }
