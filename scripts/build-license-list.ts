@@ -11,12 +11,14 @@ const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "assets/licenses.json");
 
 const PACKAGE_DIRECTORY = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_NAME = /^(licen[cs]e|notice)/i;
-const COPYRIGHT_LINE = /^[ \t]*Copyright:? (?:\([cC]\)|©|\d|[A-Z]).*$/gm;
+// The Open Font License has sentences that wrap at "Copyright Holder".
+const COPYRIGHT_LINE = /^[ \t#]*Copyright:? (?!Holder)(?:\([cC]\)|©|\d|[A-Z]).*$/gm;
 const MIT_TITLE_LINE = /^[# (]*(?:The )?MIT License.*$/gim;
 
 interface Manifest {
   name: string;
   license?: string;
+  author?: string | { name: string };
 }
 
 interface PackageLicense {
@@ -29,19 +31,28 @@ interface PackageLicense {
 
 /** Separates the copyright lines and unwraps the paragraphs, so that packages can share one `text`. */
 function readPackageLicense(directory: string): PackageLicense {
-  const { name, license }: Manifest = JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8"));
+  const { name, license, author }: Manifest = JSON.parse(
+    readFileSync(path.join(directory, "package.json"), "utf8"),
+  );
   if (!license) throw new Error(`Package ${name} has no "license" field`);
 
   const contents = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE_NAME.test(fileName))
     .map((fileName) => readFileSync(path.join(directory, fileName), "utf8"))
     .join("\n\n");
-  const copyright = (contents.match(COPYRIGHT_LINE) ?? []).map((line) => line.trim()).join("\n");
+  const copyrightLines = (contents.match(COPYRIGHT_LINE) ?? []).map((line) => line.replace("#", "").trim());
+  const authorName = (typeof author === "object" ? author.name : author)?.replace(/ [<(].*/, "");
+  const copyright = copyrightLines.join("\n") || `By ${authorName ?? `the ${name} authors`}`;
   const text = contents
     .replace(COPYRIGHT_LINE, "")
     .replace(MIT_TITLE_LINE, "")
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/-{4,}/g, "").replace(/\s+/g, " ").trim())
+    .map((paragraph) =>
+      paragraph
+        .replace(/[-=]{4,}/g, "")
+        .replace(/\s+/g, " ")
+        .trim(),
+    )
     .filter(Boolean)
     .join("\n\n");
   return { name, license, copyright, text };

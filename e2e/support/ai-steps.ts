@@ -8,7 +8,7 @@ export async function submitAiKey(app: PreviewApp, apiKey: string): Promise<void
 
 /** Starts on the prompt of an AI sheet without a key, and returns to the screen below that sheet. */
 export async function addAiKeyFromPrompt(app: PreviewApp): Promise<void> {
-  await app.tapButton("Open AI settings");
+  await app.tapButton("Go to Settings");
   await submitAiKey(app, "sk-preview");
   await app.findByRole("button", /^Model,/).waitFor();
   await app.page.getByText("Your key works, and it's saved").waitFor({ state: "hidden" });

@@ -66,6 +66,6 @@ it("plans each idea for the next Saturday evening without a plan", async () => {
   expect(await readDateDetails(database, dates[0].dateId)).toMatchObject({
     person: { id: profileId },
     status: "planned",
-    notes: "Picnic\nBring cheese.",
+    notes: "Picnic: Bring cheese.",
   });
 });

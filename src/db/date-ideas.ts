@@ -56,7 +56,7 @@ export async function planDateIdea(
   const person = await findRecord(transaction, "profiles", profileId);
   if (!person) throw new Error(`profiles has no undeleted row with id ${profileId}`);
 
-  const prefill = { day: await findFreeSaturday(transaction), notes: `${title}\n${description}` };
+  const prefill = { day: await findFreeSaturday(transaction), notes: `${title}: ${description}` };
   const values = createNewDateValues(prefill, person, transaction.now);
   return { dateId: await saveDateEntry(transaction, { ...values, person }), start: values.start };
 }

@@ -43,7 +43,7 @@ describe("the key", () => {
 
     await pressButton("Astro compatibility");
     expect(await screen.findByText("Add your key in Settings")).toBeOnTheScreen();
-    await pressButton("Open AI settings");
+    await pressButton("Go to Settings");
     await submitKey("not-a-key");
 
     expect(await screen.findByText("Key rejected")).toBeOnTheScreen();
@@ -150,9 +150,9 @@ it("sends the text that the consent showed, and plans an idea in one tap", async
   expect(provider.requests.map(({ body }) => [body.instructions, body.input[0].content[0].text])).toEqual([
     [shownInstructions, shownText],
   ]);
-  expect(await screen.findByText(/^Planned for/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Planned:/)).toBeOnTheScreen();
   expect(await selectRecords(database, "date_entries", "WHERE status = 'planned'")).toMatchObject([
-    { notes: "Picnic\nBring cheese." },
+    { notes: "Picnic: Bring cheese." },
   ]);
 });
 

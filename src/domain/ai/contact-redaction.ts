@@ -6,7 +6,7 @@ const ADDRESS_PLACEHOLDER = "[address]";
 
 const LINK = /\b(?:[a-z]{2,12}:\/\/|www\.)\S+/gi;
 const SPELLED_EMAIL =
-  /[^\s]{1,64}(?: at | ?[([]at[)\]] ?| @ )[\w-]{1,63}(?:(?: dot | ?[([]dot[)\]] ?|\.)[a-z]{2,24}){1,3}/gi;
+  /[^\s]{1,64}(?: at | ?[([]at[)\]] ?| @ )[\w-]{1,63}(?:(?: dot | ?[([]dot[)\]] ?)[a-z]{2,24}|\.(?:com|net|org|edu|co|io|de|fr|uk)\b){1,3}/gi;
 const TOKEN = /[^\s,;()<>"“”、。]+/g;
 // An email address, a handle, or a domain without its scheme.
 const CONTACT_TOKEN = /@[\p{L}\d_.]|[\p{L}\d]_|_[\p{L}\d]|[\p{L}\d]\.(?:\p{Ll}{2}|COM|NET|ORG)/u;

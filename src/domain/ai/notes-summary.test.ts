@@ -94,6 +94,7 @@ it("removes the parts of a saved address, whatever its format", () => {
 it.each([
   "Dinner at 7:30, then a 20 minute drive. Split $84.50, 9/10!",
   "Loved the pasta at Osteria Nove (e.g. the gnocchi)... again in 2027?",
+  "Dinner at home.It was fun",
   "Talked for 3 hours about street food and a road trip.",
 ])("keeps the ordinary note %s", (note) => {
   expect(redactNote(note, { names: ["Maya", "Theo"] })).toBe(note);
@@ -104,6 +105,13 @@ it("truncates a long note after removing names", () => {
     names: ["Bartholomew"],
   });
   expect(summary).toBe(`${"x".repeat(295)} [nam…`);
+});
+
+it("leaves no part of a name, wherever a long link puts it", () => {
+  for (let linkLength = 950; linkLength < 1010; linkLength++) {
+    const note = `https://${"x".repeat(linkLength)} bartholomew laughed`;
+    expect(redactNote(note, { names: ["Bartholomew"] })).not.toContain("ba");
+  }
 });
 
 it("leaves no name in any letter case, between any punctuation", () => {

@@ -4,6 +4,9 @@ import { createNameRedactor } from "./name-redaction";
 
 export const MAX_SUMMARY_NOTE_COUNT = 8;
 const MAX_EXCERPT_LENGTH = 300;
+const MAX_SCANNED_LENGTH = 1000;
+/** Longer than a name or a street address. */
+const CUT_MARGIN_LENGTH = 120;
 
 /** The journal's values that must not be sent, in addition to those that are recognized by their format. */
 export interface PrivateTerms {
@@ -12,19 +15,20 @@ export interface PrivateTerms {
   addresses: string[];
 }
 
-function truncateText(text: string): string {
-  const characters = [...text];
-  return characters.length > MAX_EXCERPT_LENGTH
-    ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join("")}…`
-    : text;
+/** Half of a name or number would not match, so the text beside the first cut is never part of the result. */
+function createExcerpt(note: string, redactText: (text: string) => string): string {
+  const text = cleanPastedText(note).replace(/\s+/g, " ");
+  const characters = [...redactText(text.slice(0, MAX_SCANNED_LENGTH))];
+  const safeCharacters =
+    text.length > MAX_SCANNED_LENGTH ? characters.slice(0, -CUT_MARGIN_LENGTH) : characters;
+  const excerpt = safeCharacters.slice(0, MAX_EXCERPT_LENGTH);
+  return excerpt.join("") + (excerpt.length < characters.length ? "…" : "");
 }
 
-/** Returns one line per note. A note is truncated after its redaction, because half of a name would not match. */
+/** Returns one redacted line per note. */
 export function summarizeNotes(notes: string[], { names, contacts, addresses }: PrivateTerms): string {
   const redactNames = createNameRedactor(names.map(cleanPastedText));
-  return notes
-    .map((note) => cleanPastedText(note).replace(/\s+/g, " "))
-    .map((note) => redactNames(redactAddresses(redactContacts(note, contacts), addresses)))
-    .map((note) => `- ${truncateText(note)}`)
-    .join("\n");
+  const redactText = (text: string): string =>
+    redactNames(redactAddresses(redactContacts(text, contacts), addresses));
+  return notes.map((note) => `- ${createExcerpt(note, redactText)}`).join("\n");
 }

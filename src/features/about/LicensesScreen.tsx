@@ -41,9 +41,7 @@ export function LicensesScreen(): ReactNode {
       {selectedPackage && (
         <Sheet title={selectedPackage.name} onClose={() => setSelectedPackage(null)}>
           <Card title={selectedPackage.license}>
-            {selectedPackage.copyright !== "" && (
-              <AppText weight="medium">{selectedPackage.copyright}</AppText>
-            )}
+            <AppText weight="medium">{selectedPackage.copyright}</AppText>
             <AppText variant="caption">{texts[selectedPackage.textIndex]}</AppText>
           </Card>
         </Sheet>

@@ -14,7 +14,7 @@ const ACCOUNT_TOPICS: PrivacyTopic[] = [
     icon: "sync-outline",
     title: "Your journal, encrypted",
     recipient: "To Fondly's server, while you're signed in",
-    text: "Everything is encrypted on this device first, so the server can't read it. That includes photos, videos and Vault items, unless you turn off Media backup. What you delete is erased there after 30 days.",
+    text: "Everything is encrypted on this device first, so the server can't read it. Photos, videos and Vault items are sent the same way, or not at all if you turn off Media backup. What you delete is erased there after 30 days.",
   },
   {
     icon: "eye-outline",

@@ -31,7 +31,7 @@ export function AstroReadingCards({ reading, ownSign, otherSign }: AstroReadingC
           </GlossyCircle>
         </View>
         <AppText variant="overline" align="center">
-          {formatZodiacSign(ownSign)} and {formatZodiacSign(otherSign)} · Just for fun
+          {formatZodiacSign(ownSign)} and {formatZodiacSign(otherSign)}
         </AppText>
         <AppText variant="heading" role="heading" align="center">
           {reading.headline}

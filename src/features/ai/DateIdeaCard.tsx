@@ -41,7 +41,7 @@ export function DateIdeaCard({ idea, profileId }: { idea: DateIdea; profileId: s
               aria-live="polite"
               style={styles.status}
             >
-              Planned for {formatDateStart(plannedDate.start, today, uses24HourClock)}
+              Planned: {formatDateStart(plannedDate.start, today, uses24HourClock)}
             </AppText>
             <Chip label="Change" onPress={() => router.push(`/dates/${plannedDate.dateId}`)} />
           </>

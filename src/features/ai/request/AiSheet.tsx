@@ -42,7 +42,7 @@ export function AiSheet<Reply>({
   onClose,
 }: AiSheetProps<Reply>): ReactNode {
   const { aiClient } = useServices();
-  const createSignal = useAbortSignal();
+  const { createSignal } = useAbortSignal();
   const connectionQuery = useAiConnectionQuery();
   const connection = connectionQuery.data;
   const taskQuery = useQuery({
@@ -71,7 +71,7 @@ export function AiSheet<Reply>({
   }, [shouldSend]);
 
   function getStep(): { content: ReactNode; footer?: ReactNode } {
-    const settingsButton = <Button label="Open AI settings" onPress={() => router.push("/settings/ai")} />;
+    const settingsButton = <Button label="Go to Settings" onPress={() => router.push("/settings/ai")} />;
     if (connection === undefined) return { content: <QueryFallback query={connectionQuery} /> };
     if (connection === null)
       return { content: <EmptyState {...NO_KEY_DESCRIPTION} />, footer: settingsButton };

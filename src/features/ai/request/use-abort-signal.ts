@@ -1,13 +1,16 @@
 import { useEffect, useRef } from "react";
 
-/** Returns a function that creates a request's signal. The next call aborts it, and so does unmounting. */
-export function useAbortSignal(): () => AbortSignal {
+/** A signal is aborted by `abortRequest`, by the next `createSignal` and by unmounting. */
+export function useAbortSignal(): { createSignal(): AbortSignal; abortRequest(): void } {
   const controller = useRef<AbortController>(null);
-  useEffect(() => () => controller.current?.abort(), []);
+  const abortRequest = (): void => controller.current?.abort();
+  useEffect(() => abortRequest, []);
 
-  return function createSignal() {
-    controller.current?.abort();
+  function createSignal(): AbortSignal {
+    abortRequest();
     controller.current = new AbortController();
     return controller.current.signal;
-  };
+  }
+
+  return { createSignal, abortRequest };
 }

@@ -35,7 +35,7 @@ export function KeyForm({ storedProvider, onClose }: KeyFormProps): ReactNode {
   const database = useDatabase();
   const { aiClient, secureStore, playHaptic } = useServices();
   const openUrl = useOpenUrl();
-  const createSignal = useAbortSignal();
+  const { createSignal, abortRequest } = useAbortSignal();
   const { control, getValues, handleSubmit, clearErrors } = useForm({
     resolver: zodResolver(aiCredentialFormSchema),
     defaultValues: { provider: storedProvider ?? "openai", apiKey: "" },
@@ -57,18 +57,21 @@ export function KeyForm({ storedProvider, onClose }: KeyFormProps): ReactNode {
       showToast({ message: "Your key works, and it's saved" });
       onClose();
     },
-    onError: () => playHaptic("error"),
   });
   const submitKey = handleSubmit(() => {
     Keyboard.dismiss();
-    mutation.mutate();
+    mutation.mutate(undefined, { onError: () => playHaptic("error") });
   }, mutation.reset);
 
+  function cancelTest(): void {
+    abortRequest();
+    mutation.reset();
+  }
+
   function selectProvider(newProvider: AiProvider): void {
-    if (mutation.isPending) return;
+    cancelTest();
     providerField.onChange(newProvider);
     clearErrors();
-    mutation.reset();
   }
 
   return (
@@ -85,6 +88,8 @@ export function KeyForm({ storedProvider, onClose }: KeyFormProps): ReactNode {
         label="API key"
         placeholder={`Paste your ${name} key`}
         secureTextEntry
+        // iOS otherwise treats a secure field as a password, and offers to save it to iCloud Keychain.
+        textContentType="oneTimeCode"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
@@ -92,9 +97,12 @@ export function KeyForm({ storedProvider, onClose }: KeyFormProps): ReactNode {
       />
       {mutation.error && <AiErrorNotice error={mutation.error} provider={provider} />}
       <Button label="Test and save" isLoading={mutation.isPending} onPress={() => void submitKey()} />
-      {storedProvider && <Button variant="secondary" label="Keep my current key" onPress={onClose} />}
+      {mutation.isPending && <Button variant="secondary" label="Cancel" onPress={cancelTest} />}
+      {storedProvider && !mutation.isPending && (
+        <Button variant="secondary" label="Keep my current key" onPress={onClose} />
+      )}
       <AppText variant="caption" align="center">
-        {`Your key stays in this device's keychain and goes only to ${name}, which bills you for what you use.`}
+        {`Your key stays in this device's keychain and goes only to ${name}, which bills you directly.`}
       </AppText>
       <Button
         variant="plain"

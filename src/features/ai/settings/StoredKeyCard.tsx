@@ -26,7 +26,7 @@ export function StoredKeyCard({
   const database = useDatabase();
   const { aiClient, secureStore } = useServices();
   const { colors } = useTheme();
-  const createSignal = useAbortSignal();
+  const { createSignal } = useAbortSignal();
   const [isChoosingModel, setIsChoosingModel] = useState(false);
   const { provider, model } = connection;
   const { name } = AI_PROVIDERS[provider];
@@ -43,7 +43,10 @@ export function StoredKeyCard({
       trailing: <ActivityIndicator aria-hidden color={colors.textSecondary} />,
     },
     success: { subtitle: "Your key works", trailing: <Icon name="checkmark-circle" color="positive" /> },
-    error: { subtitle: "Tap to try again", trailing: <Icon name="alert-circle" color="negative" /> },
+    error: {
+      subtitle: "The test didn't pass. See why below.",
+      trailing: <Icon name="alert-circle" color="negative" />,
+    },
   }[keyTest.status];
 
   async function confirmRemoval(): Promise<void> {
@@ -58,7 +61,6 @@ export function StoredKeyCard({
 
   return (
     <>
-      {keyTest.error && <AiErrorNotice error={keyTest.error} provider={provider} />}
       <ListCard>
         <ListRow
           icon="key-outline"
@@ -81,6 +83,7 @@ export function StoredKeyCard({
           onPress={confirmRemoval}
         />
       </ListCard>
+      {keyTest.error && <AiErrorNotice error={keyTest.error} provider={provider} />}
       {isChoosingModel && <ModelSheet connection={connection} onClose={() => setIsChoosingModel(false)} />}
     </>
   );
