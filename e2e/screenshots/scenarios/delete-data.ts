@@ -14,7 +14,6 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureState("Export first", "guest");
   await app.openPath("/");
   await createAccount(app);
-  await waitForText(app, "Your journal is in sync");
 
   await app.openPath("/settings/delete-data");
   await captureState("Your account and backup", "account");

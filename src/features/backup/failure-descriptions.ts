@@ -11,6 +11,7 @@ import {
 } from "./archive-limits";
 import { formatByteCount } from "./byte-format";
 import { InsufficientStorageError } from "./free-storage";
+import { ConcurrentChangeError } from "./restore/restore-archive";
 
 interface FailureDescription {
   title: string;
@@ -93,6 +94,9 @@ export function describeFailure(error: Error): FailureDescription {
       title: "Not enough storage",
       message: `Free up ${formatByteCount(error.missingByteCount)} on this device, then try again.`,
     };
+  }
+  if (error instanceof ConcurrentChangeError) {
+    return { title: "A sync got in the way", message: "Another device changed the same photos just now. Try again." };
   }
   if (error instanceof MissingSecretError) {
     return {

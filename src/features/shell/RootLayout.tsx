@@ -6,6 +6,7 @@ import { ConfirmationHost } from "@/components/ConfirmationHost";
 import { PortalHost } from "@/components/Portal";
 import { ToastHost } from "@/components/ToastHost";
 import { AccountProvider } from "@/features/account/AccountProvider";
+import { AiKeyCleanup } from "@/features/ai/AiKeyCleanup";
 import { AppLockGate } from "@/features/app-lock/AppLockGate";
 import { ArchiveFileCleanup } from "@/features/backup/ArchiveFileCleanup";
 import { BadgeCelebration } from "@/features/badges/BadgeCelebration";
@@ -46,6 +47,7 @@ export function RootLayout(): ReactNode {
               <MediaFileCleanup />
               <ArchiveFileCleanup />
               <VaultMaintenance />
+<AiKeyCleanup />
             </AccountProvider>
           </AppearanceProvider>
         </DatabaseProvider>

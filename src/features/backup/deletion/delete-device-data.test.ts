@@ -20,6 +20,7 @@ it("leaves the rows, files and keychain of a new installation", async () => {
   const { fileStore } = services;
   const initialState = await dumpDevice(device);
   await addSampleJournal(device);
+  await services.secureStore.writeSecret("ai-key", "sk-test-key");
   await database.runTransaction((transaction) => updateCallChoices(transaction, { callerName: "Landlord" }));
   for (const uri of [
     fileStore.getDocumentUri("rescue-call/message.m4a"),

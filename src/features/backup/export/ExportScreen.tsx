@@ -24,11 +24,11 @@ import { useExportFlow } from "./use-export-flow";
 
 function describeExport({ profileCount, mediaByteCount }: ExportSummary): string {
   if (profileCount === 0) return "Nobody's in it yet, but you can export your settings and reminders.";
-  const contents = "With every note, rating, flag, reminder and badge.";
-  if (mediaByteCount === 0) return contents;
+  const contents = "With every note, rating and flag, as a ZIP file";
+  if (mediaByteCount === 0) return `${contents}.`;
   const parts =
     mediaByteCount > MAX_ARCHIVE_BYTES ? `, in parts of up to ${formatByteCount(MAX_ARCHIVE_BYTES)}` : "";
-  return `${contents} About ${formatByteCount(mediaByteCount)}${parts}.`;
+  return `${contents} of at least ${formatByteCount(mediaByteCount)}${parts}.`;
 }
 
 export function ExportScreen(): ReactNode {
@@ -69,7 +69,7 @@ export function ExportScreen(): ReactNode {
       <QueryContent query={summaryQuery}>
         {(summary) => (
           <JournalSummaryCard
-            title="Your journal, as a ZIP file"
+            title="Your whole journal"
             detail={describeExport(summary)}
             counts={summary}
           />

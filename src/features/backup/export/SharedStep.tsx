@@ -63,7 +63,7 @@ export function SharedStep({ header, archive, task, onExportPart }: SharedStepPr
         }
         message={
           hasNextPart
-            ? "Let it finish saving before you export the next part."
+            ? "Let it finish saving before the next one."
             : "Check that it arrived where you sent it. Fondly doesn't keep a copy."
         }
       />

@@ -41,7 +41,7 @@ export function RestoredStep({
       <StepIntroduction
         icon="checkmark"
         title={partCount > 1 ? `Part ${partNumber} of ${partCount} restored` : "Your journal is restored"}
-        message="Everything in that file is on this device now."
+        message="Everything in that file is here now."
       />
       {countVaultItems(journal) > 0 && (
         <Notice

@@ -27,7 +27,7 @@ export function SelectionStep({ header, task, onPickArchive }: StepProps): React
       <StepIntroduction
         icon="folder-open-outline"
         title="Bring your journal back"
-        message="Choose a ZIP file you exported from Fondly. You'll see what's in it before anything changes."
+        message="Choose a ZIP file you exported from Fondly. You'll see what's in it first."
       />
       <ListCard>
         <ListRow

@@ -8,6 +8,7 @@ import {
   simulateFullDisk,
 } from "@test/factories/archive";
 import { addDateEntry, addFlag, addProfile, addReminder } from "@test/factories/journal";
+import { addMedia } from "@test/factories/media";
 import { findPlaintextFiles, readMediaBytes } from "@test/factories/vault";
 
 import { MissingSecretError } from "@/crypto/key-ring";
@@ -17,6 +18,7 @@ import { selectStoredMedia } from "@/db/media";
 import { deleteRecord, findRecord, insertRecord, updateRecord } from "@/db/records";
 
 import { InsufficientStorageError } from "../free-storage";
+import { ConcurrentChangeError } from "./restore-archive";
 
 function renameProfile({ database }, profileId, name) {
   return database.runTransaction((transaction) => updateRecord(transaction, "profiles", profileId, { name }));
@@ -158,6 +160,20 @@ describe("the Vault", () => {
     await restoreBytes(device, editedBytes);
 
     expect(await findRecord(device.database, "media", vaultItem.id)).toMatchObject({ vaulted: true });
+  });
+
+  it("gets no file under the wrong key when a sync adds the item during staging", async () => {
+    const { bytes, profileId, vaultItem } = await createExportedJournal();
+    const target = await createArchiveDevice();
+    const { openForWriting } = target.services.fileStore;
+    jest.spyOn(target.services.fileStore, "openForWriting").mockImplementationOnce(async (uri) => {
+      await addMedia(target.database, profileId, { id: vaultItem.id });
+      return openForWriting(uri);
+    });
+
+    await expect(restoreBytes(target, bytes)).rejects.toBeInstanceOf(ConcurrentChangeError);
+
+    expect(await selectStoredMedia(target.database, "")).toMatchObject([{ localUri: null }]);
   });
 
   it("asks for a missing root secret first", async () => {

@@ -32,7 +32,7 @@ function assertSafePath({ path }: ZipEntry): void {
 function findJournalEntry(entries: ZipEntry[]): ZipEntry {
   const [entry, secondEntry] = entries.filter(({ path }) => {
     const segments = path.split("/");
-    return segments.at(-1) === JOURNAL_FILE_NAME && !segments.includes("__MACOSX");
+    return segments.at(-1)?.toLowerCase() === JOURNAL_FILE_NAME && !segments.includes("__MACOSX");
   });
   if (!entry) throw new ArchiveError("foreign");
   if (secondEntry) throw new ArchiveError("multiple-journals");

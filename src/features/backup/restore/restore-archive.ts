@@ -20,6 +20,11 @@ import {
   stageMedia,
 } from "./stage-media";
 
+/** A sync added, purged or rekeyed a media row, so its staged files may be incomplete or use the wrong key. */
+export class ConcurrentChangeError extends Error {
+  override name = "ConcurrentChangeError";
+}
+
 /** Returns the item's version with this journal's keys. */
 async function assignMediaKeys(
   { services, keyRing }: RestoreContext,
@@ -27,9 +32,8 @@ async function assignMediaKeys(
   { version, storedMedia, newFileKey }: StagedItem,
   currentMedia: StoredMedia | undefined,
 ): Promise<RecordVersion<"media">> {
-  // A sync has added, purged or rekeyed the row, so the staged files may be incomplete or use the wrong key.
   if (currentMedia?.remoteKey !== storedMedia?.remoteKey) {
-    throw new Error(`The remoteKey of media ${version.id} changed during staging`);
+    throw new ConcurrentChangeError(`The remoteKey of media ${version.id} changed during staging`);
   }
   const fields = {
     ...version.fields,
