@@ -10,9 +10,10 @@ export const runScenario: Scenario = async (app, captureScreen) => {
     await captureScreen(screenName);
   }
 
+  await app.runPreviewAction("Load demo journal");
   await app.openPath("/settings/delete-data");
   await captureState("Export first", "guest");
-  await app.openPath("/");
+  await app.openPath("/account");
   await createAccount(app);
 
   await app.openPath("/settings/delete-data");

@@ -96,7 +96,10 @@ export function describeFailure(error: Error): FailureDescription {
     };
   }
   if (error instanceof ConcurrentChangeError) {
-    return { title: "A sync got in the way", message: "Another device changed the same photos just now. Try again." };
+    return {
+      title: "A sync got in the way",
+      message: "Another device changed the same photos just now. Try again.",
+    };
   }
   if (error instanceof MissingSecretError) {
     return {

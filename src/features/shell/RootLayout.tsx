@@ -47,7 +47,7 @@ export function RootLayout(): ReactNode {
               <MediaFileCleanup />
               <ArchiveFileCleanup />
               <VaultMaintenance />
-<AiKeyCleanup />
+              <AiKeyCleanup />
             </AccountProvider>
           </AppearanceProvider>
         </DatabaseProvider>

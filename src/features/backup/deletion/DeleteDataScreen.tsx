@@ -125,7 +125,7 @@ export function DeleteDataScreen(): ReactNode {
         )}
       </ListCard>
       <AppText variant="caption" align="center">
-        {"Your photo library and any exports you've saved aren't touched."}
+        Your photo library and saved exports stay as they are.
       </AppText>
     </ScreenContainer>
   );

@@ -68,11 +68,7 @@ export function ExportScreen(): ReactNode {
       {task.error && <FailureNotice error={task.error} />}
       <QueryContent query={summaryQuery}>
         {(summary) => (
-          <JournalSummaryCard
-            title="Your whole journal"
-            detail={describeExport(summary)}
-            counts={summary}
-          />
+          <JournalSummaryCard title="Your whole journal" detail={describeExport(summary)} counts={summary} />
         )}
       </QueryContent>
       <MissingOriginalsCard />
