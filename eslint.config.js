@@ -22,24 +22,55 @@ const FORBIDDEN_LAYERS = {
   domain: ["app", "features", "platform", "components", "sync", "db", "crypto", "services", "theme"],
 };
 
-function createLayerConfig([layer, forbiddenLayers]) {
+/** A feature may import only features of earlier rows, so features form no cycle. */
+const FEATURE_LEVELS = [
+  ["about", "app-lock", "people", "places", "ratings"],
+  ["ai", "badges", "onboarding", "reminders"],
+  ["media", "rescue-call"],
+  ["dates", "vault"],
+  ["account", "calendar", "profiles", "upcoming"],
+  ["backup", "screenshot-import"],
+  ["wrapped"],
+  ["settings", "shell"],
+];
+
+function createImportConfig(directory, ...extraPatterns) {
+  const [layer] = directory.split("/");
   const patterns = [
     DEVELOPMENT_IMPORTS,
     { regex: "^node:", message: "Node modules do not exist on a phone." },
     {
-      regex: `^(@/|(\\.\\./)+)(${forbiddenLayers.join("|")})/`,
+      regex: `^(@/|(\\.\\./)+)(${FORBIDDEN_LAYERS[layer].join("|")})/`,
       message: `src/${layer} must not import this layer.`,
     },
+    ...extraPatterns,
   ];
-  if (layer === "domain") {
-    patterns.push({ regex: "^@?(react|expo)", message: "src/domain must not depend on React or Expo." });
-  }
   return {
-    files: [`src/${layer}/**`],
+    files: [`src/${directory}/**`],
     ignores: TEST_FILES,
     rules: { "no-restricted-imports": ["error", { patterns }] },
   };
 }
+
+function createFeatureConfig(feature, allowedFeatures) {
+  return createImportConfig(`features/${feature}`, {
+    regex: `^@/features/(?!(${allowedFeatures.join("|")})/)`,
+    message: "FEATURE_LEVELS in eslint.config.js does not allow this import.",
+  });
+}
+
+// For each file, the last matching entry applies.
+const IMPORT_CONFIGS = [
+  ...Object.keys(FORBIDDEN_LAYERS).map((layer) => createImportConfig(layer)),
+  createImportConfig("domain", {
+    regex: "^@?(react|expo)",
+    message: "src/domain must not depend on React or Expo.",
+  }),
+  createFeatureConfig("*", []),
+  ...FEATURE_LEVELS.flatMap((features, level) =>
+    features.map((feature) => createFeatureConfig(feature, FEATURE_LEVELS.slice(0, level).flat())),
+  ),
+];
 
 const MISSING_IN_HERMES = "Hermes does not provide this API.";
 const MISSING_GLOBALS = [
@@ -79,7 +110,7 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
-  ...Object.entries(FORBIDDEN_LAYERS).map(createLayerConfig),
+  ...IMPORT_CONFIGS,
   {
     files: ["index.ts", "src/*.tsx", "server/src/**", "api-contract/src/**"],
     ignores: TEST_FILES,

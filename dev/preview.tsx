@@ -9,7 +9,7 @@ import { createPreviewServices } from "./stand-ins/preview-services";
 async function startPreview(): Promise<void> {
   const services = await createPreviewServices();
   registerDemoActions(services);
-  mountControlPanel();
+  mountControlPanel(["Load demo journal", "Skip onboarding"]);
   registerRootComponent(() => <App services={services} />);
 }
 

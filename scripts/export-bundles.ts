@@ -28,6 +28,7 @@ export function exportBundles(): PhoneBundle[] {
   try {
     execFileSync("npx", ["expo", "export", "--source-maps", "--output-dir", outputDirectory], {
       cwd: path.resolve(__dirname, ".."),
+      stdio: ["ignore", "ignore", "inherit"],
     });
     return PLATFORMS.map((platform) => readBundle(outputDirectory, platform));
   } finally {

@@ -4,7 +4,7 @@ import { createObservable, type Observable } from "@/services/observable";
 const PANEL_CSS = `
   #preview-controls { position: fixed; top: 30%; right: 0; z-index: 1000; display: flex; flex-direction: column;
     max-height: 66vh; overflow: auto; border-radius: 10px 0 0 10px; background: #26222e; color: white; font: 13px system-ui; }
-  #preview-controls summary { padding: 10px; list-style: none; cursor: pointer; font-weight: 600; }
+  #preview-controls summary { position: sticky; top: 0; padding: 10px; background: #26222e; list-style: none; cursor: pointer; font-weight: 600; }
   #preview-controls:not([open]) summary { padding: 10px 1px; writing-mode: vertical-rl; font-size: 11px; }
   #preview-controls :is(button, label) { display: flex; justify-content: space-between; gap: 12px; box-sizing: border-box;
     width: 280px; margin: 0 10px 8px; }`;
@@ -16,7 +16,10 @@ panel.append(
   Object.assign(document.createElement("style"), { textContent: PANEL_CSS }),
 );
 
-export function mountControlPanel(): void {
+/** Shows the panel, with the buttons of `firstLabels` at its top. */
+export function mountControlPanel(firstLabels: string[]): void {
+  const buttons = [...panel.querySelectorAll("button")];
+  panel.firstChild?.after(...buttons.filter(({ textContent }) => firstLabels.includes(textContent)));
   document.body.append(panel);
 }
 
