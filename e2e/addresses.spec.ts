@@ -44,8 +44,8 @@ test("an account gets the drive over the bridge, and an estimate beyond the impo
     await app.fillField("Address", "77 chesnut st");
     await app.tapButton(/^77 Chestnut Street,/);
     await app.tapButton("Save profile");
-    // The straight line is 4.9 km.
-    await expect(page.getByText("6.6 km drive")).toBeVisible();
+    // The straight line is 3 mi.
+    await expect(page.getByText("4.1 mi drive")).toBeVisible();
   });
 
   await test.step("replace it with a street in a town without roads", async () => {
@@ -53,6 +53,6 @@ test("an account gets the drive over the bridge, and an estimate beyond the impo
     await app.fillField("Address", "5 Hepburn Court, Williamsport");
     await app.tapButton(/^5 Hepburn Court, Williamsport,.*Pennsylvania/);
     await app.tapButton("Save profile");
-    await expect(page.getByText("about 82 km")).toBeVisible();
+    await expect(page.getByText("about 51 mi")).toBeVisible();
   });
 });

@@ -78,7 +78,7 @@ export async function fillField(label: string, text: string) {
 }
 
 export async function setScore(label: string, score: number) {
-  fireEvent(await screen.findByRole("slider", { name: label }), "valueChange", score);
+  fireEvent(await screen.findByRole("adjustable", { name: label }), "valueChange", score);
   await waitUntilIdle();
 }
 

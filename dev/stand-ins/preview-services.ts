@@ -15,6 +15,7 @@ import { createSecurityStandIns } from "./security-stand-ins";
 import { createWrappedStandIns } from "./wrapped-stand-ins";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserFileStore } from "./file-store";
+import { getBrowserRegionalFormats } from "./regional-formats";
 import { browserSecureStore } from "./secure-store";
 import { createBrowserSharing } from "./sharing";
 import { createConnectionOpener } from "./sql-connection";
@@ -22,9 +23,13 @@ import { createConnectionOpener } from "./sql-connection";
 /** Uses a real adapter wherever its library runs in a browser. */
 export async function createPreviewServices(): Promise<Services> {
   const fileStore = await createBrowserFileStore();
-  const network = addPreviewOption("Network", ["online", "offline"]);
-  const isOnline = createObservable(network.getValue() === "online");
-  network.subscribe((choice) => isOnline.setValue(choice === "online"));
+  const network = addPreviewOption("Network", ["online", "cellular", "offline"]);
+  const isOnline = createObservable(network.getValue() !== "offline");
+  const isMetered = createObservable(network.getValue() === "cellular");
+  network.subscribe((choice) => {
+    isMetered.setValue(choice === "cellular");
+    isOnline.setValue(choice !== "offline");
+  });
   const deviceType = addPreviewOption("Device", ["phone", "tablet"]);
   deviceType.subscribe(() => location.reload());
 
@@ -38,12 +43,14 @@ export async function createPreviewServices(): Promise<Services> {
     device: {
       ...device,
       isTablet: deviceType.getValue() === "tablet",
+      getRegionalFormats: getBrowserRegionalFormats,
       openUrl: async (url) => void window.open(url, "_blank", "noopener"),
       openSystemSettings: async () => console.info("A phone opens its system settings here."),
       setAppearance: () => undefined,
     },
     appStatus: addPreviewOption("App status", ["active", "inactive", "background"]),
     isOnline,
+    isMetered,
     sharing: createBrowserSharing(fileStore),
     playHaptic: () => undefined,
     DateTimePicker: BrowserDateTimePicker,

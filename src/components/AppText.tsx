@@ -2,7 +2,13 @@ import type { ReactNode } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 
 import { useTheme } from "@/theme/theme-context";
-import { FONT_FAMILIES, type FontWeight, type TextVariant, TYPOGRAPHY } from "@/theme/typography";
+import {
+  FONT_FAMILIES,
+  type FontWeight,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from "@/theme/typography";
 
 export type ForegroundColor =
   "textPrimary" | "textSecondary" | "textDisabled" | "buttonText" | "positive" | "negative";
@@ -21,13 +27,16 @@ export function AppText({
   weight,
   align,
   style,
+  "aria-live": liveRegion,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const defaultColor = variant === "caption" || variant === "overline" ? "textSecondary" : "textPrimary";
   return (
     <Text
-      maxFontSizeMultiplier={variant === "title" ? 1.4 : 2}
+      maxFontSizeMultiplier={variant === "title" ? 1.4 : MAX_FONT_SCALE}
+      // Unlike View, Text does not pass aria-live on to the platform.
+      accessibilityLiveRegion={liveRegion === "off" ? "none" : liveRegion}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color ?? defaultColor], textAlign: align },

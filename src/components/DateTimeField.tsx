@@ -8,6 +8,7 @@ import { useRegionalFormats } from "@/services/use-regional-formats";
 import { useToday } from "@/services/use-today";
 import { SPACING } from "@/theme/layout";
 
+import { useIsCallScreenShown } from "./call-screen-context";
 import { FieldButton } from "./FieldButton";
 import { FieldError } from "./FieldError";
 
@@ -31,6 +32,7 @@ export function DateTimeField({
   const { DateTimePicker } = useServices();
   const { uses24HourClock } = useRegionalFormats();
   const today = useToday();
+  const isCallScreenShown = useIsCallScreenShown();
   const [openMode, setOpenMode] = useState<PickerMode | null>(null);
 
   const { year, month, day } = splitLocalDay(getLocalDay(value));
@@ -59,7 +61,7 @@ export function DateTimeField({
           />
         )}
       </View>
-      {openMode && (
+      {openMode && !isCallScreenShown && (
         <DateTimePicker
           key={openMode}
           mode={openMode}

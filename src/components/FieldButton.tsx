@@ -47,7 +47,7 @@ export function FieldButton({
       <AppText color={value === null ? "textSecondary" : "textPrimary"} style={styles.value}>
         {value ?? placeholder}
       </AppText>
-      {!icon && <Icon name="chevron-down" size={15} color="textSecondary" />}
+      {!icon && <Icon name="chevron-down" size={15} color="textSecondary" style={styles.chevron} />}
     </Touchable>
   );
 }
@@ -66,5 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inputBackground,
   },
   activeBox: { borderColor: colors.textPrimary },
-  value: { flexGrow: 1, flexShrink: 1 },
+  // With flexGrow, Yoga would measure the button as wide as its row, and wrap the next field.
+  value: { flexShrink: 1 },
+  chevron: { marginLeft: "auto" },
 }));

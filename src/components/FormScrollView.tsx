@@ -1,7 +1,8 @@
-import { createContext, type ReactNode, use, useEffect, useState } from "react";
+import { createContext, type ReactNode, type Ref, use, useEffect, useState } from "react";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
   useKeyboardState,
 } from "react-native-keyboard-controller";
 
@@ -19,11 +20,12 @@ export function useKeyboardClearance(height: number): void {
   }, [height, setClearance]);
 }
 
+interface FormScrollViewProps extends Omit<KeyboardAwareScrollViewProps, "onLayout"> {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** A `KeyboardAwareScrollView` whose `bottomOffset` a descendant can raise with `useKeyboardClearance`. */
-export function FormScrollView({
-  bottomOffset = 0,
-  ...scrollViewProps
-}: Omit<KeyboardAwareScrollViewProps, "onLayout">): ReactNode {
+export function FormScrollView({ bottomOffset = 0, ...scrollViewProps }: FormScrollViewProps): ReactNode {
   const [clearance, setClearance] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const keyboardHeight = useKeyboardState(({ height }) => height);

@@ -5,13 +5,22 @@ import { Platform, StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme/theme-context";
 
-/** Fills its parent with glass: Liquid Glass on iOS 26, blur before it, and a dense tint on Android. */
-export function GlassFill({ borderRadius }: { borderRadius: number }): ReactNode {
+interface GlassFillProps {
+  borderRadius: number;
+  /** For a surface that carries body text, which needs more contrast than clear glass gives. */
+  tintColor?: string;
+}
+
+/**
+ * Fills its parent with glass: Liquid Glass on iOS 26, blur before it, and an opaque fill on Android. iOS draws
+ * neither effect correctly while an ancestor's opacity is below 1.
+ */
+export function GlassFill({ borderRadius, tintColor }: GlassFillProps): ReactNode {
   const { scheme, colors } = useTheme();
   const fillStyle = [StyleSheet.absoluteFill, { borderRadius }];
 
   if (isGlassEffectAPIAvailable() && isLiquidGlassAvailable()) {
-    return <GlassView colorScheme={scheme} style={fillStyle} />;
+    return <GlassView colorScheme={scheme} tintColor={tintColor} style={fillStyle} />;
   }
 
   const outlineStyle = [fillStyle, { borderWidth: 1, borderColor: colors.surfaceBorder }];
@@ -21,7 +30,7 @@ export function GlassFill({ borderRadius }: { borderRadius: number }): ReactNode
   }
   return (
     <BlurView intensity={60} tint={scheme} style={[fillStyle, { overflow: "hidden" }]}>
-      <View style={[outlineStyle, { backgroundColor: colors.glassTint }]} />
+      <View style={[outlineStyle, { backgroundColor: tintColor ?? colors.glassTint }]} />
     </BlurView>
   );
 }

@@ -35,6 +35,7 @@ export function IconButton({
       haptic="selection"
       onPress={onPress}
       style={[styles.button, styles[variant]]}
+      pressedStyle={variant === "glass" ? styles.pressedGlass : undefined}
     >
       {variant === "glass" && <GlassFill borderRadius={RADIUS} />}
       {variant === "primary" && <GradientFill colors={colors.buttonBackground} borderRadius={RADIUS} />}
@@ -52,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
   },
   glass: { boxShadow: colors.cardShadow },
+  pressedGlass: { transform: [{ scale: 0.9 }] },
   primary: { boxShadow: colors.raisedShadow },
   filled: { backgroundColor: colors.inputBackground },
   plain: {},

@@ -39,7 +39,8 @@ export function MissingRecordScreen({ recordType, query }: MissingRecordScreenPr
   const { title, icon, message, action } = CONTENT_BY_TYPE[recordType];
   return (
     <ScreenContainer
-      header={!query.isPending && <ScreenHeader navigation="back" overline="Your journal" title={title} />}
+      // The first read usually ends within a frame, for which a header would flash.
+      header={query.isFetched && <ScreenHeader navigation="back" overline="Your journal" title={title} />}
     >
       <QueryContent query={query}>
         {() => (

@@ -40,7 +40,11 @@ export function ScoreSlider({ label, value, onValueChange }: ScoreSliderProps): 
   }
 
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]).onUpdate(selectPosition),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(selectPosition),
     Gesture.Tap()
       .runOnJS(true)
       .maxDistance(2 * DRAG_THRESHOLD)
@@ -76,7 +80,8 @@ export function ScoreSlider({ label, value, onValueChange }: ScoreSliderProps): 
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS derives no trait from role="slider", so VoiceOver could not change the value.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={MAX_SCORE}

@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { type KeyboardAwareScrollViewRef, KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { MAX_COLUMN_WIDTH, SPACING } from "@/theme/layout";
 import { useTheme } from "@/theme/theme-context";
@@ -20,6 +20,7 @@ interface ScreenContainerProps {
   isScrollable?: boolean;
   /** True for two-pane layouts. Otherwise a tablet shows one centred column. */
   isFullWidth?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function ScreenContainer({
   footer,
   isScrollable = true,
   isFullWidth = false,
+  scrollViewRef,
   children,
 }: ScreenContainerProps): ReactNode {
   const { scheme, colors } = useTheme();
@@ -51,6 +53,7 @@ export function ScreenContainer({
       )}
       {isScrollable ? (
         <FormScrollView
+          ref={scrollViewRef}
           bottomOffset={(footer ? footerHeight : 0) + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"

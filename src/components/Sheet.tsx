@@ -1,13 +1,12 @@
 import { usePathname } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   FadeIn,
-  FadeInDown,
   FadeOut,
-  FadeOutDown,
+  SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -15,12 +14,14 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { SPACING, useIsTwoPane } from "@/theme/layout";
-import { createThemedStyles } from "@/theme/theme-context";
+import { createThemedStyles, useTheme } from "@/theme/theme-context";
 
 import { AppText } from "./AppText";
 import { GlassFill } from "./GlassFill";
 import { IconButton } from "./IconButton";
 import { Portal } from "./Portal";
+import { useEntranceProgress } from "./Reveal";
+import { useHideEarlierToast } from "./ToastHost";
 import { useBackButton } from "./use-back-button";
 import { useScreenPadding } from "./use-screen-padding";
 
@@ -35,6 +36,7 @@ interface SheetProps {
 
 const SHEET_RADIUS = 32;
 const DISMISS_DISTANCE = 80;
+const ENTRANCE_DURATION_MS = 300;
 
 /** A modal sheet, open for as long as it is mounted: `{isOpen && <Sheet />}`. See `Portal` before adding a text input. */
 export function Sheet(props: SheetProps): ReactNode {
@@ -48,14 +50,21 @@ export function Sheet(props: SheetProps): ReactNode {
 
 /** The sheet itself, for a component that holds text input state and is therefore rendered inside its own `Portal`. */
 export function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
+  const { colors } = useTheme();
   const styles = useStyles();
   const padding = useScreenPadding();
   const isTwoPane = useIsTwoPane();
   useBackButton(onClose);
   useRouteChange(onClose);
+  useHideEarlierToast();
 
+  // A fade would break the glass, and SlideInDown ends at a position measured before the keyboard opens.
+  const { height: windowHeight } = useWindowDimensions();
+  const entranceProgress = useEntranceProgress(0, ENTRANCE_DURATION_MS);
   const dragDistance = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: windowHeight * (1 - entranceProgress.get()) + dragDistance.get() }],
+  }));
   const dragGesture = Gesture.Pan()
     .activeOffsetY(SPACING.sm)
     .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
@@ -68,7 +77,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
     <>
       <Animated.View
         entering={FadeIn.duration(180)}
-        exiting={FadeOut.duration(150)}
+        exiting={FadeOut.duration(200)}
         style={StyleSheet.absoluteFill}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
@@ -84,19 +93,14 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
             },
           ]}
         >
-          <Animated.View
-            entering={FadeInDown.duration(220)}
-            exiting={FadeOutDown.duration(150)}
-            style={styles.frame}
-          >
+          <Animated.View exiting={SlideOutDown.duration(200)} style={styles.frame}>
             <Animated.View
               role="dialog"
               aria-label={title}
               onAccessibilityEscape={onClose}
-              style={[styles.panel, dragStyle]}
+              style={[styles.panel, offsetStyle]}
             >
-              <GlassFill borderRadius={SHEET_RADIUS} />
-              <View style={[StyleSheet.absoluteFill, styles.tint]} />
+              <GlassFill borderRadius={SHEET_RADIUS} tintColor={colors.sheetTint} />
               <GestureDetector gesture={dragGesture}>
                 <View style={styles.header}>
                   <AppText variant="heading" role="heading" style={styles.title}>
@@ -132,16 +136,9 @@ function useRouteChange(onChange: () => void): void {
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  viewport: { flex: 1, pointerEvents: "box-none" },
+  viewport: { flex: 1, overflow: "hidden", pointerEvents: "box-none" },
   frame: { flexShrink: 1, width: "100%", maxWidth: 500, alignSelf: "center", paddingHorizontal: SPACING.sm },
   panel: { flexShrink: 1, borderRadius: SHEET_RADIUS, overflow: "hidden" },
-  tint: {
-    borderRadius: SHEET_RADIUS,
-    borderWidth: 1,
-    borderColor: colors.surfaceBorder,
-    backgroundColor: colors.sheetBackground,
-    opacity: 0.88,
-  },
   header: {
     flexDirection: "row",
     alignItems: "center",

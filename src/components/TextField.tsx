@@ -3,7 +3,7 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 
 import { RADII, SPACING } from "@/theme/layout";
 import { createThemedStyles, useTheme } from "@/theme/theme-context";
-import { TYPOGRAPHY } from "@/theme/typography";
+import { MAX_FONT_SCALE, TYPOGRAPHY } from "@/theme/typography";
 
 import { AppText } from "./AppText";
 import { FieldError } from "./FieldError";
@@ -58,6 +58,8 @@ export function TextField({
         {icon && <Icon name={icon} size={19} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={errorMessage}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
           // The fields describe other people, so the user's own autofill data never fits.

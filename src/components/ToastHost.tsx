@@ -19,7 +19,10 @@ interface Toast {
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useToastStore = create<{ toast: Toast | null; hiddenToast: Toast | null }>(() => ({
+  toast: null,
+  hiddenToast: null,
+}));
 
 /** Shows a short message above the tab bar, replacing the previous one. It outlives the calling screen. */
 export function showToast(toast: Toast): void {
@@ -30,10 +33,19 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Hides the current toast while the caller is mounted. Its timer keeps running, and a later toast is shown. */
+export function useHideEarlierToast(): void {
+  useEffect(() => {
+    const { toast, hiddenToast } = useToastStore.getState();
+    useToastStore.setState({ hiddenToast: toast });
+    return () => useToastStore.setState({ hiddenToast });
+  }, []);
+}
+
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { bottomInset } = useScreenPadding();
-  const toast = useToastStore((state) => state.toast);
+  const { toast, hiddenToast } = useToastStore();
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -43,7 +55,7 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || toast === hiddenToast) return null;
   const { message, action } = toast;
   return (
     <KeyboardStickyView

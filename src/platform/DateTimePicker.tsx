@@ -1,6 +1,6 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import type { DateTimePickerProps } from "@/services/date-time-picker";
 import { useTheme } from "@/theme/theme-context";
@@ -17,6 +17,7 @@ function InlinePicker({ mode, value, onChange }: DateTimePickerProps): ReactNode
       themeVariant={scheme}
       accentColor={colors.accent}
       onValueChange={(_event, newValue) => onChange(newValue)}
+      style={styles.inlinePicker}
     />
   );
 }
@@ -32,6 +33,7 @@ function DialogPicker({ mode, value, onChange, onClose }: DateTimePickerProps): 
         onClose();
       },
       onDismiss: onClose,
+      onError: onClose,
     }),
   );
 
@@ -44,3 +46,8 @@ function DialogPicker({ mode, value, onChange, onClose }: DateTimePickerProps): 
 }
 
 export const DateTimePicker = Platform.OS === "android" ? DialogPicker : InlinePicker;
+
+const styles = StyleSheet.create({
+  // The native view sets its own width, which exceeds a card's on most iPhones. UIKit needs at least 280 points.
+  inlinePicker: { alignSelf: "center", minWidth: 280, maxWidth: "100%" },
+});

@@ -1,12 +1,18 @@
 import NetInfo from "@react-native-community/netinfo";
 
-import { createObservable, type Observable } from "@/services/observable";
+import { createObservable } from "@/services/observable";
+import type { CoreServices } from "@/services/services";
 
-export function observeConnectivity(): Observable<boolean> {
+export function observeConnectivity(): Pick<CoreServices, "isOnline" | "isMetered"> {
   // By default NetInfo polls a Google URL on iOS. This must run before the first subscription.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   const isOnline = createObservable(true);
-  NetInfo.addEventListener(({ isConnected }) => isOnline.setValue(isConnected !== false));
-  return isOnline;
+  const isMetered = createObservable(true);
+  NetInfo.addEventListener(({ isConnected, details }) => {
+    // Set first, because a listener of isOnline can start a transfer.
+    isMetered.setValue(details?.isConnectionExpensive ?? true);
+    isOnline.setValue(isConnected !== false);
+  });
+  return { isOnline, isMetered };
 }

@@ -32,7 +32,7 @@ export function createNativeServices(): Services {
     cipher,
     device,
     appStatus: observeAppStatus(),
-    isOnline: observeConnectivity(),
+    ...observeConnectivity(),
     sharing,
     playHaptic,
     DateTimePicker,

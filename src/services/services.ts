@@ -34,6 +34,8 @@ export interface CoreServices {
   device: Device;
   appStatus: Observable<AppStatus>;
   isOnline: Observable<boolean>;
+  /** True on cellular data, on Android also on metered Wi-Fi, and until the connection type is known. */
+  isMetered: Observable<boolean>;
   sharing: Sharing;
   playHaptic(kind: HapticKind): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;

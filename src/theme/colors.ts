@@ -12,7 +12,9 @@ export interface Colors {
   surfaceSelected: string;
   /** Laid over blur in the tab bar and header buttons. */
   glassTint: string;
-  /** Opaque, for sheets and wherever blur is unavailable. */
+  /** Laid over blur in sheets. */
+  sheetTint: string;
+  /** Opaque, for wherever blur is unavailable. */
   sheetBackground: string;
   inputBackground: string;
   divider: string;
@@ -37,6 +39,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     surfaceBorder: "rgba(255, 255, 255, 0.75)",
     surfaceSelected: "rgba(255, 255, 255, 0.92)",
     glassTint: "rgba(255, 255, 255, 0.66)",
+    sheetTint: "rgba(243, 238, 248, 0.78)",
     sheetBackground: "#F1ECF5",
     inputBackground: "rgba(255, 255, 255, 0.62)",
     divider: "rgba(33, 30, 41, 0.1)",
@@ -59,6 +62,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     surfaceBorder: "rgba(255, 255, 255, 0.14)",
     surfaceSelected: "rgba(255, 255, 255, 0.16)",
     glassTint: "rgba(52, 47, 64, 0.76)",
+    sheetTint: "rgba(37, 32, 47, 0.78)",
     sheetBackground: "#231F2C",
     inputBackground: "rgba(255, 255, 255, 0.11)",
     divider: "rgba(255, 255, 255, 0.12)",

@@ -10,6 +10,8 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+export const MAX_FONT_SCALE = 2;
+
 export const TYPOGRAPHY = {
   title: { fontFamily: FONT_FAMILIES.semibold, fontSize: 29, lineHeight: 35, letterSpacing: -0.9 },
   heading: { fontFamily: FONT_FAMILIES.semibold, fontSize: 20, lineHeight: 25, letterSpacing: -0.4 },

@@ -39,6 +39,7 @@ export function createFakeServices({ clock = { now: () => Date.now() } } = {}) {
     },
     appStatus: createObservable<AppStatus>("active"),
     isOnline: createObservable(true),
+    isMetered: createObservable(false),
     sharing: {
       shareFile: jest.fn(async (_uri: string) => {}),
       shareText: jest.fn(async (_text: string) => {}),
