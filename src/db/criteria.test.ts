@@ -1,6 +1,6 @@
 import { createTestDatabase } from "@test/database";
 
-import { insertDefaultCriteria, listCriteria, moveCriterion } from "./criteria";
+import { insertDefaultCriteria, listCriteria, moveCriterion, updateCriterion } from "./criteria";
 import { deleteRecord } from "./records";
 import { purgeRows } from "./tombstones";
 
@@ -35,4 +35,14 @@ it.each([
   await database.runTransaction((transaction) => moveCriterion(transaction, chemistry.id, indexOffset));
 
   expect(await listNames(database)).toEqual(expectedNames);
+});
+
+it("saves an edit to a criterion that was deleted meanwhile", async () => {
+  const database = await createTestDatabase();
+  const [{ id }] = await listCriteria(database);
+  await database.runTransaction((transaction) => deleteRecord(transaction, "criteria", id));
+
+  await database.runTransaction((transaction) => updateCriterion(transaction, id, { name: "Spark" }));
+
+  expect(await listNames(database)).toContain("Spark");
 });

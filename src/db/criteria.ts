@@ -1,8 +1,8 @@
 import { deriveId } from "@/domain/derived-id";
-import { type Criterion, DEFAULT_CRITERION_WEIGHT } from "@/domain/rating";
+import { type Criterion, type CriterionFormValues, DEFAULT_CRITERION_WEIGHT } from "@/domain/rating";
 
 import type { Reader, Transaction } from "./database";
-import { insertRecord, selectRecords, updateRecord } from "./records";
+import { insertRecord, restoreRecord, selectRecords, updateRecord } from "./records";
 
 const DEFAULT_CRITERION_NAMES = ["Chemistry", "Kindness", "Humor", "Shared values"];
 
@@ -26,7 +26,7 @@ export function listCriteria(reader: Reader): Promise<Criterion[]> {
 /** Adds a criterion at the end of the list, and returns its id. */
 export async function createCriterion(
   transaction: Transaction,
-  { name, weight }: Pick<Criterion, "name" | "weight">,
+  { name, weight }: CriterionFormValues,
 ): Promise<string> {
   const lastCriterion = (await listCriteria(transaction)).at(-1);
   return insertRecord(transaction, "criteria", {
@@ -34,6 +34,16 @@ export async function createCriterion(
     weight,
     sortOrder: (lastCriterion?.sortOrder ?? -1) + 1,
   });
+}
+
+/** Restores a criterion that another device deleted meanwhile, because the edit is the newer action. */
+export async function updateCriterion(
+  transaction: Transaction,
+  criterionId: string,
+  changes: Partial<CriterionFormValues>,
+): Promise<void> {
+  await restoreRecord(transaction, "criteria", criterionId);
+  await updateRecord(transaction, "criteria", criterionId, changes);
 }
 
 /** Moves a criterion up (`indexOffset` -1) or down (1). Does nothing at either end of the list. */

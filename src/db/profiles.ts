@@ -1,8 +1,12 @@
+import { getChangedFields } from "@/domain/changed-fields";
 import { isSamePhoneNumber } from "@/domain/contact";
 import type { Profile, ProfileFields } from "@/domain/profile";
+import type { ProfileDetails } from "@/domain/profile-form";
+import { mergeProfileDetails } from "@/domain/profile-merge";
 
 import type { Reader, Transaction } from "./database";
-import { insertRecord } from "./records";
+import { restoreProfile } from "./deleted-profiles";
+import { findRecord, insertRecord, saveRecord } from "./records";
 
 export type NewProfile = Partial<ProfileFields> & { name: string };
 
@@ -28,6 +32,23 @@ const EMPTY_PROFILE: Omit<ProfileFields, "name" | "createdAt"> = {
 /** Returns the new profile's id. */
 export function createProfile(transaction: Transaction, profile: NewProfile): Promise<string> {
   return insertRecord(transaction, "profiles", { ...EMPTY_PROFILE, createdAt: transaction.now, ...profile });
+}
+
+/**
+ * Merges `edited` with whatever a sync changed since the editor read `initial`. Saving is the newer action, so it
+ * brings back a profile that was deleted or purged meanwhile.
+ */
+export async function saveProfileEdit(
+  transaction: Transaction,
+  initial: Profile,
+  edited: ProfileDetails,
+): Promise<void> {
+  if (Object.keys(getChangedFields(initial, edited)).length === 0) return;
+
+  await restoreProfile(transaction, initial.id);
+  const stored = (await findRecord(transaction, "profiles", initial.id)) ?? initial;
+  const merged = mergeProfileDetails({ initial, edited, stored });
+  await saveRecord(transaction, "profiles", initial.id, { ...stored, ...merged });
 }
 
 type ContactFields = Pick<ProfileFields, "instagram" | "phone">;

@@ -26,7 +26,13 @@ export interface FlagFormValues extends Pick<Flag, "kind" | "text"> {
 }
 
 export function createFlagFormSchema(today: LocalDay): z.ZodType<FlagFormValues, FlagFormValues> {
-  return flagFieldsSchema.pick({ kind: true, text: true }).extend({
+  return z.object({
+    kind: flagFieldsSchema.shape.kind,
+    // A flag is one paragraph, but pasted text can hold line breaks.
+    text: z
+      .string()
+      .overwrite((text) => text.replace(/\s+/g, " "))
+      .pipe(flagFieldsSchema.shape.text),
     // A flag noted east of here can carry tomorrow's date although its instant has passed.
     noted: zonedTimeSchema.refine(
       ({ timestamp }) => getDeviceDay(timestamp) <= today,

@@ -9,9 +9,9 @@ import { FormTextField } from "@/components/FormTextField";
 import { Portal } from "@/components/Portal";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useSingleSubmit } from "@/components/use-single-submit";
-import { createCriterion } from "@/db/criteria";
+import { createCriterion, updateCriterion } from "@/db/criteria";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
-import { updateRecord } from "@/db/records";
+import { getChangedFields } from "@/domain/changed-fields";
 import {
   createCriterionFormSchema,
   type Criterion,
@@ -44,7 +44,7 @@ function CriterionForm({ criterion, allCriteria, onClose }: CriterionSheetProps)
   });
   const mutation = useDatabaseMutation<CriterionFormValues, unknown>((transaction, values) =>
     criterion
-      ? updateRecord(transaction, "criteria", criterion.id, values)
+      ? updateCriterion(transaction, criterion.id, getChangedFields(criterion, values))
       : createCriterion(transaction, values),
   );
   const saveCriterion = handleSubmit(useSingleSubmit(mutation, onClose));

@@ -3,24 +3,40 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { FlagIcon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
 import { formatRelativeDay } from "@/domain/date-format";
 import type { Flag } from "@/domain/flag";
 import { getLocalDay, type LocalDay } from "@/domain/local-time";
 import { SPACING } from "@/theme/layout";
 import { createThemedStyles } from "@/theme/theme-context";
 
-export function FlagRow({ flag, today }: { flag: Flag; today: LocalDay }): ReactNode {
+interface FlagRowProps {
+  flag: Flag;
+  today: LocalDay;
+  onEdit?(): void;
+}
+
+export function FlagRow({ flag, today, onEdit }: FlagRowProps): ReactNode {
   const styles = useStyles();
   const notedDay = getLocalDay({ timestamp: flag.notedAt, utcOffsetMinutes: flag.utcOffsetMinutes });
-  return (
-    <View style={styles.row}>
-      <View accessible role="img" aria-label={flag.kind === "green" ? "Green flag" : "Red flag"}>
-        <FlagIcon kind={flag.kind} />
-      </View>
+  const dayText = formatRelativeDay(notedDay, today, "short");
+  const label = `${flag.kind === "green" ? "Green" : "Red"} flag, ${flag.text}, ${dayText}`;
+  const content = (
+    <>
+      <FlagIcon kind={flag.kind} />
       <View style={styles.texts}>
         <AppText>{flag.text}</AppText>
-        <AppText variant="caption">{formatRelativeDay(notedDay, today, "short")}</AppText>
+        <AppText variant="caption">{dayText}</AppText>
       </View>
+    </>
+  );
+  return onEdit ? (
+    <Touchable aria-label={label} accessibilityHint="Edits this flag" onPress={onEdit} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={styles.row}>
+      {content}
     </View>
   );
 }

@@ -8,8 +8,8 @@ import { FormTextField } from "@/components/FormTextField";
 import { Portal } from "@/components/Portal";
 import { type Option, SegmentedControl } from "@/components/SegmentedControl";
 import { useSingleSubmit } from "@/components/use-single-submit";
+import { restoreFlag, saveFlag } from "@/db/flags";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
-import { saveRecord } from "@/db/records";
 import { createFlagFormSchema, type Flag, type FlagFormValues, type FlagKind } from "@/domain/flag";
 import { getDeviceDay, toDeviceTime } from "@/domain/local-time";
 import { useNow } from "@/services/use-now";
@@ -47,7 +47,8 @@ function FlagForm({ profileId, flag, onClose }: FlagSheetProps): ReactNode {
     },
   });
   const mutation = useDatabaseMutation((transaction, { kind, text, noted }: FlagFormValues) =>
-    saveRecord(transaction, "flags", flag?.id ?? transaction.createId(), {
+    saveFlag(transaction, {
+      id: flag?.id ?? transaction.createId(),
       profileId,
       kind,
       text,
@@ -55,15 +56,15 @@ function FlagForm({ profileId, flag, onClose }: FlagSheetProps): ReactNode {
       utcOffsetMinutes: noted.utcOffsetMinutes,
     }),
   );
-  const saveFlag = handleSubmit(useSingleSubmit(mutation, onClose));
-  const deleteFlag = useUndoableDeletion("flags", "Flag deleted", onClose);
+  const submitFlag = handleSubmit(useSingleSubmit(mutation, onClose));
+  const deleteFlag = useUndoableDeletion("flags", "Flag deleted", onClose, restoreFlag);
 
   return (
     <FormSheet
       title={flag ? "Edit flag" : "Add a flag"}
       hasChanges={formState.isDirty}
       saveLabel="Save flag"
-      onSave={saveFlag}
+      onSave={submitFlag}
       deletion={flag && { label: "Delete flag", onPress: () => deleteFlag(flag.id) }}
       onClose={onClose}
     >
@@ -84,8 +85,10 @@ function FlagForm({ profileId, flag, onClose }: FlagSheetProps): ReactNode {
         name="text"
         label="What did you notice?"
         autoFocus={!flag}
+        multiline
         returnKeyType="done"
-        onSubmitEditing={() => saveFlag()}
+        submitBehavior="submit"
+        onSubmitEditing={() => submitFlag()}
       />
       <Controller
         control={control}

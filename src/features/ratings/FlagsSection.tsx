@@ -5,7 +5,6 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ListCard } from "@/components/ListCard";
 import { SectionHeader } from "@/components/SectionHeader";
-import { Touchable } from "@/components/Touchable";
 import type { Flag } from "@/domain/flag";
 import { useToday } from "@/services/use-today";
 
@@ -29,9 +28,7 @@ export function FlagsSection({ flags, onAdd, onEdit }: FlagsSectionProps): React
       {hasFlags ? (
         <ListCard>
           {flags.map((flag) => (
-            <Touchable key={flag.id} accessibilityHint="Edits this flag" onPress={() => onEdit(flag)}>
-              <FlagRow flag={flag} today={today} />
-            </Touchable>
+            <FlagRow key={flag.id} flag={flag} today={today} onEdit={() => onEdit(flag)} />
           ))}
         </ListCard>
       ) : (

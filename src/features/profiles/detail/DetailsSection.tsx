@@ -4,15 +4,13 @@ import type { ReactNode } from "react";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
 import { SectionHeader } from "@/components/SectionHeader";
+import { useOpenUrl } from "@/components/use-open-url";
 import { formatBirthday, getBirthday } from "@/domain/birthday";
 import { createEmailUrl, createInstagramUrl, createPhoneUrl } from "@/domain/contact";
 import type { Profile } from "@/domain/profile";
-import { ProfileAddressRow } from "@/features/places/ProfileAddressRow";
 
-import { useOpenContactUrl } from "./use-open-contact-url";
-
-export function DetailsSection({ profile }: { profile: Profile }): ReactNode {
-  const openUrl = useOpenContactUrl();
+export function DetailsSection({ profile, onShowMap }: { profile: Profile; onShowMap(): void }): ReactNode {
+  const openUrl = useOpenUrl();
   const { whereWeMet, instagram, phone, email, address } = profile;
   const birthday = getBirthday(profile);
   const hasDetails = [birthday, whereWeMet, instagram, phone, email, address].some(Boolean);
@@ -61,7 +59,9 @@ export function DetailsSection({ profile }: { profile: Profile }): ReactNode {
             onPress={() => openUrl(createEmailUrl(email))}
           />
         )}
-        <ProfileAddressRow profile={profile} />
+        {address !== null && (
+          <ListRow icon="location-outline" title={address} subtitle="Address" onPress={onShowMap} />
+        )}
       </ListCard>
     </>
   );

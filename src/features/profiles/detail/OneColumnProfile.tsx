@@ -24,7 +24,6 @@ import { SPACING } from "@/theme/layout";
 import { createThemedStyles } from "@/theme/theme-context";
 
 import { ProfileSummary } from "../ProfileSummary";
-import { DetailsSection } from "./DetailsSection";
 import { NotesSection } from "./NotesSection";
 import type { ProfileLayoutProps } from "./profile-layout-props";
 import { ProfileActions } from "./ProfileActions";
@@ -48,6 +47,7 @@ export function OneColumnProfile({
   menuButton,
   ratingsSection,
   flagsSection,
+  detailsSection,
   section,
   onChangeSection,
 }: OneColumnProfileProps): ReactNode {
@@ -87,7 +87,7 @@ export function OneColumnProfile({
               {ratingsSection}
               {flagsSection}
               <NotesSection profile={profile} />
-              <DetailsSection profile={profile} />
+              {detailsSection}
               <AstroCompatibilityButton profile={profile} />
             </>
           )}
@@ -125,7 +125,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     justifyContent: "space-between",
     paddingBottom: SPACING.sm,
-    pointerEvents: "box-none",
   },
   barBackground: {
     justifyContent: "flex-end",
@@ -133,6 +132,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 17,
     backgroundColor: colors.sheetBackground,
     boxShadow: colors.cardShadow,
-    pointerEvents: "none",
   },
 }));

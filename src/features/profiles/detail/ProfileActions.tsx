@@ -4,22 +4,23 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
+import { useOpenUrl } from "@/components/use-open-url";
 import { createInstagramUrl, createPhoneUrl } from "@/domain/contact";
 import type { Profile } from "@/domain/profile";
-import { SPACING, useIsNarrow } from "@/theme/layout";
-
-import { useOpenContactUrl } from "./use-open-contact-url";
+import { SPACING, useIsNarrow, useIsTwoPane } from "@/theme/layout";
 
 export function ProfileActions({ profile: { id, phone, instagram } }: { profile: Profile }): ReactNode {
-  const openUrl = useOpenContactUrl();
+  const openUrl = useOpenUrl();
   const isNarrow = useIsNarrow();
+  const isTwoPane = useIsTwoPane();
   return (
     <View style={styles.actions}>
       <Button
         icon={isNarrow ? undefined : "add"}
         label="Add a date"
         onPress={() => router.push(`/dates/new?profileId=${id}`)}
-        style={styles.primaryButton}
+        // In the two-column header, Yoga would let a growing button take the title's width too.
+        style={!isTwoPane && styles.growingButton}
       />
       {phone !== null && (
         <>
@@ -51,5 +52,5 @@ export function ProfileActions({ profile: { id, phone, instagram } }: { profile:
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-  primaryButton: { flexGrow: 1, flexShrink: 1 },
+  growingButton: { flexGrow: 1, flexShrink: 1 },
 });

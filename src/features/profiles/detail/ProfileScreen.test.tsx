@@ -25,6 +25,7 @@ async function openProfile() {
     phone: "+1 555 010 0142",
     email: "maya@example.com",
     instagram: "maya.makes",
+    address: "Alderbrook",
   });
   await addFlag(database, profileId, { kind: "red", text: "Late twice" });
   await addDateEntry(database, profileId, { status: "planned", startAt: TEST_START_TIME + DAY_MS });
@@ -55,6 +56,15 @@ describe("contact", () => {
 
     expect(screen.getByText("No app on this device can open that.")).toBeOnTheScreen();
   });
+});
+
+it("keeps the map open when the layout changes to two columns", async () => {
+  await openProfile();
+  await pressButton("Alderbrook, Address");
+
+  await resizeWindow(TABLET_WINDOW);
+
+  expect(screen.getByRole("heading", { name: "Where Maya lives" })).toBeOnTheScreen();
 });
 
 describe("ratings", () => {

@@ -6,6 +6,7 @@ import { MenuSheet } from "@/components/MenuSheet";
 import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import type { ProfileOverview } from "@/db/profile-overview";
 import type { Flag } from "@/domain/flag";
+import { MapSheet } from "@/features/places/MapSheet";
 import { FlagSheet } from "@/features/ratings/FlagSheet";
 import { FlagsSection } from "@/features/ratings/FlagsSection";
 import { RatingsSection } from "@/features/ratings/RatingsSection";
@@ -13,12 +14,13 @@ import { ScoresSheet } from "@/features/ratings/ScoresSheet";
 import { useIsTwoPane } from "@/theme/layout";
 
 import { useProfileOverviewQuery } from "../use-profile-overview-query";
+import { DetailsSection } from "./DetailsSection";
 import { OneColumnProfile, type ProfileSection } from "./OneColumnProfile";
 import type { ProfileLayoutProps } from "./profile-layout-props";
 import { TwoColumnProfile } from "./TwoColumnProfile";
 import { useProfileMenuItems } from "./use-profile-menu-items";
 
-type OpenSheet = { type: "menu" } | { type: "scores" } | { type: "flag"; flag?: Flag };
+type OpenSheet = { type: "menu" | "scores" | "map" } | { type: "flag"; flag?: Flag };
 
 export function ProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -53,6 +55,7 @@ function LoadedProfile({ overview }: { overview: ProfileOverview }): ReactNode {
         onEdit={(flag) => setOpenSheet({ type: "flag", flag })}
       />
     ),
+    detailsSection: <DetailsSection profile={profile} onShowMap={() => setOpenSheet({ type: "map" })} />,
   };
 
   return (
@@ -68,6 +71,13 @@ function LoadedProfile({ overview }: { overview: ProfileOverview }): ReactNode {
       {openSheet?.type === "scores" && <ScoresSheet profileId={profile.id} onClose={closeSheet} />}
       {openSheet?.type === "flag" && (
         <FlagSheet profileId={profile.id} flag={openSheet.flag} onClose={closeSheet} />
+      )}
+      {openSheet?.type === "map" && profile.address !== null && (
+        <MapSheet
+          title={`Where ${profile.name} lives`}
+          place={{ name: profile.address, address: profile.address, lat: profile.lat, lng: profile.lng }}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

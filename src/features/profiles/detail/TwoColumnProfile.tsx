@@ -13,7 +13,6 @@ import { ProfileRemindersSection } from "@/features/reminders/ProfileRemindersSe
 import { RADII, SPACING } from "@/theme/layout";
 
 import { ProfileSummary } from "../ProfileSummary";
-import { DetailsSection } from "./DetailsSection";
 import { NotesSection } from "./NotesSection";
 import type { ProfileLayoutProps } from "./profile-layout-props";
 import { ProfileActions } from "./ProfileActions";
@@ -23,6 +22,7 @@ export function TwoColumnProfile({
   menuButton,
   ratingsSection,
   flagsSection,
+  detailsSection,
 }: ProfileLayoutProps): ReactNode {
   const { profile } = overview;
   return (
@@ -42,7 +42,7 @@ export function TwoColumnProfile({
           <Card>
             <ProfileSummary overview={overview} />
           </Card>
-          <DetailsSection profile={profile} />
+          {detailsSection}
           <AstroCompatibilityButton profile={profile} />
         </View>
         <View style={styles.journalColumn}>

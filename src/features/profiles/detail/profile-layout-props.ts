@@ -8,4 +8,5 @@ export interface ProfileLayoutProps {
   menuButton: ReactNode;
   ratingsSection: ReactNode;
   flagsSection: ReactNode;
+  detailsSection: ReactNode;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Controller, useFormState, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -38,6 +38,9 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
   const birthday = useWatch({ control, name: "birthday" });
   const errors = useFormState({ control, name: "birthday" }).errors.birthday;
   const numberFieldProps = { control, keyboardType: "number-pad", isErrorMessageHidden: true } as const;
+  const { fontScale } = useWindowDimensions();
+  const dayStyle = { flexGrow: 1, flexBasis: 40 + 20 * fontScale };
+  const yearAndAgeStyle = { flexGrow: 1, flexBasis: 40 + 40 * fontScale };
 
   return (
     <Card title="Birthday">
@@ -56,8 +59,8 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
             />
           )}
         />
-        <FormTextField {...numberFieldProps} name="birthday.day" label="Day" style={styles.dayField} />
-        <FormTextField {...numberFieldProps} name="birthday.year" label="Year" style={styles.numberField} />
+        <FormTextField {...numberFieldProps} name="birthday.day" label="Day" style={dayStyle} />
+        <FormTextField {...numberFieldProps} name="birthday.year" label="Year" style={yearAndAgeStyle} />
       </View>
       <FieldError message={errors?.day?.message ?? errors?.year?.message} />
       <AppText variant="caption">{getHint(birthday)}</AppText>
@@ -79,7 +82,7 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
                 )}
               />
             )}
-            <FormTextField {...numberFieldProps} name="birthday.age" label="Age" style={styles.numberField} />
+            <FormTextField {...numberFieldProps} name="birthday.age" label="Age" style={yearAndAgeStyle} />
           </View>
           <FieldError message={errors?.age?.message} />
         </>
@@ -91,6 +94,4 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   selectField: { flexGrow: 3, minWidth: 136 },
-  dayField: { flexGrow: 1, flexBasis: 60 },
-  numberField: { flexGrow: 1, flexBasis: 80 },
 });

@@ -3,10 +3,8 @@ import { type ReactNode, useState } from "react";
 
 import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import { navigateBack } from "@/components/navigate-back";
-import { restoreProfile } from "@/db/deleted-profiles";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
-import { updateRecord } from "@/db/records";
-import { getChangedFields } from "@/domain/changed-fields";
+import { saveProfileEdit } from "@/db/profiles";
 import type { Profile } from "@/domain/profile";
 import type { ProfileDetails } from "@/domain/profile-form";
 
@@ -35,11 +33,9 @@ function ProfileEditor({
   initialProfile: Profile;
   focusedField?: string;
 }): ReactNode {
-  const mutation = useDatabaseMutation(async (transaction, details: ProfileDetails) => {
-    // Saving is the newer action when another device deleted the profile meanwhile.
-    await restoreProfile(transaction, initialProfile.id);
-    await updateRecord(transaction, "profiles", initialProfile.id, getChangedFields(initialProfile, details));
-  });
+  const mutation = useDatabaseMutation((transaction, details: ProfileDetails) =>
+    saveProfileEdit(transaction, initialProfile, details),
+  );
   return (
     <ProfileForm
       storedProfile={initialProfile}

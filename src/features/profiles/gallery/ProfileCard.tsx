@@ -80,14 +80,16 @@ export const ProfileCard = memo(function ProfileCard({
           <AppText variant="subheading" numberOfLines={1} style={styles.name}>
             {name}
           </AppText>
-          <FlagIcon kind="green" size={13} />
-          <AppText variant="caption" weight="semibold" color="positive" style={styles.greenCount}>
-            {greenFlagCount}
-          </AppText>
-          <FlagIcon kind="red" size={13} />
-          <AppText variant="caption" weight="semibold" color="negative">
-            {redFlagCount}
-          </AppText>
+          <View style={styles.flagCounts}>
+            <FlagIcon kind="green" size={13} />
+            <AppText variant="caption" weight="semibold" color="positive" style={styles.greenCount}>
+              {greenFlagCount}
+            </AppText>
+            <FlagIcon kind="red" size={13} />
+            <AppText variant="caption" weight="semibold" color="negative">
+              {redFlagCount}
+            </AppText>
+          </View>
         </View>
         {searchSnippet === null ? (
           <AppText variant="caption" numberOfLines={2}>
@@ -123,7 +125,8 @@ const useStyles = createThemedStyles((colors) => ({
   score: { top: SPACING.sm, right: SPACING.sm },
   status: { bottom: SPACING.sm, left: SPACING.sm },
   texts: { padding: 9, gap: 1 },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: 3 },
-  name: { flex: 1 },
+  nameRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.xs },
+  name: { flexGrow: 1 },
+  flagCounts: { flexDirection: "row", alignItems: "center", gap: 3 },
   greenCount: { marginRight: SPACING.xs },
 }));
