@@ -26,6 +26,10 @@ describe.each(["above counts", "under avatar"])("with the name %s", (namePositio
     ["merged counts", { counts: ["87 10.4K 356"] }],
     ["labels that were not recognized", { labels: [] }],
     ["merged labels", { labels: ["posts followers following"] }],
+    ["each count merged with its label", { counts: ["87 posts", "1 204 abonnés", "356 suivis"], labels: [] }],
+    ["all counts and labels in one line", { counts: ["87 posts 10.4K followers 356 following"], labels: [] }],
+    ["labels that precede their counts", { counts: ["게시물 87", "팔로워 1,204", "팔로잉 356"], labels: [] }],
+    ["a verified mark in the title", { title: "ines.daily ®" }],
     ["a carrier in the status bar", { statusBar: ["vodafone", "18:22"] }],
     ["the back arrow in the title", { title: "← ines.daily" }],
     ["icons read as letters in the title", { title: "f ines.daily O ..." }],
@@ -35,32 +39,24 @@ describe.each(["above counts", "under avatar"])("with the name %s", (namePositio
     expect(parseLayout(options)).toEqual(EXPECTED_PROFILE);
   });
 
-  it.each([
-    ["Inês Carvalho ela/dela", "Inês Carvalho"],
-    ["Sam they/them/theirs", "Sam"],
-    ["🌻 Zoë O’Neill-Park ☀️", "Zoë O’Neill-Park"],
-    ["Kofi | Personal trainer", "Kofi"],
-    ["𝓜𝓲𝓪", "Mia"],
-    ["佐藤 美咲", "佐藤 美咲"],
-    ["bea", "bea"],
-    ["María de los Ángeles Ruiz", "María de los Ángeles Ruiz"],
-    ["she/her", null],
-    ["✨✨", null],
-    ["linktr.ee/ines", null],
-  ])("reads the line %s as the name %s", (name, expectedName) => {
-    expect(parseLayout({ name })).toEqual({ ...EXPECTED_PROFILE, name: expectedName });
-  });
-
   it.each(["_ines_", "ines", "i.c.1994", "ines_19.45"])("reads the handle %s", (title) => {
     expect(parseLayout({ title }).handle).toBe(title);
   });
 
-  it.each(["a_very_long_hand…", "a_very_long_hand...", ""])("gives no handle for the title '%s'", (title) => {
-    expect(parseLayout({ title, name: "bea" })).toEqual({ name: "bea", handle: null });
-  });
+  it.each(["tired", "2 days", "gym at 6:30", "100% done"])(
+    "ignores the note '%s' over the avatar",
+    (note) => {
+      const lines = [...createProfileLines({ namePosition }), createLine(note, 30, 108, 11)];
 
-  it("reads a right-to-left interface", () => {
-    const lines = createProfileLines({ namePosition, labels: ["פוסטים", "עוקבים", "במעקב אחרי"] });
+      expect(parseProfileScreenshot(lines)).toEqual(EXPECTED_PROFILE);
+    },
+  );
+
+  it.each([
+    ["recognized", ["פוסטים", "עוקבים", "במעקב אחרי"]],
+    ["unrecognized", []],
+  ])("reads a right-to-left interface with %s labels", (_description, labels) => {
+    const lines = createProfileLines({ namePosition, labels });
     const mirroredLines = lines.map(({ text, frame }) => ({
       text,
       frame: { ...frame, left: 390 - frame.left - frame.width },
@@ -89,6 +85,56 @@ describe.each(["above counts", "under avatar"])("with the name %s", (namePositio
   });
 });
 
+it.each([
+  ["Inês Carvalho ela/dela", "Inês Carvalho"],
+  ["Sam they/them/theirs", "Sam"],
+  ["🌻 Zoë O’Neill-Park ☀️", "Zoë O’Neill-Park"],
+  ["Kofi | Personal trainer", "Kofi"],
+  ["𝓜𝓲𝓪", "Mia"],
+  ["佐藤 美咲", "佐藤 美咲"],
+  ["bea", "bea"],
+  ["María de los Ángeles Ruiz", "María de los Ángeles Ruiz"],
+  ["she/her", null],
+  ["✨✨", null],
+  ["linktr.ee/ines", null],
+])("reads the line %s as the name %s", (name, expectedName) => {
+  expect(parseProfileScreenshot(createProfileLines({ name }))).toEqual({
+    ...EXPECTED_PROFILE,
+    name: expectedName,
+  });
+});
+
+it.each(["a_very_long_hand…", "a_very_long_hand...", ""])("gives no handle for the title '%s'", (title) => {
+  expect(parseProfileScreenshot(createProfileLines({ title, name: "bea" }))).toEqual({
+    name: "bea",
+    handle: null,
+  });
+});
+
+it("reads a short name whose pronouns are a separate line", () => {
+  const lines = [...createProfileLines({ name: "Jo" }), createLine("she/her", 146, 108)];
+
+  expect(parseProfileScreenshot(lines).name).toBe("Jo");
+});
+
+it.each([
+  ["is in the handle", "Inês", "Inês"],
+  ["has pronouns", "Bea she/her", "Bea"],
+])("reads a one-word name under the avatar that %s", (_description, name, expectedName) => {
+  const lines = createProfileLines({ namePosition: "under avatar", name });
+
+  expect(parseProfileScreenshot(lines).name).toBe(expectedName);
+});
+
+it("reads any one-word name under the avatar when the title is centred", () => {
+  const lines = [
+    ...createProfileLines({ namePosition: "under avatar", name: "Bea", title: "" }),
+    createLine("ines.daily", 148, 60, 19),
+  ];
+
+  expect(parseProfileScreenshot(lines).name).toBe("Bea");
+});
+
 it.each([[["Follow", "Message"]], [["Follow"]]])(
   "does not take the buttons %j for a missing name",
   (buttons) => {
@@ -100,14 +146,18 @@ it.each([[["Follow", "Message"]], [["Follow"]]])(
 
 it.each([
   "Followed by tom_k and ana.b",
+  "Porto",
+  "Porto, Portugal",
+  "Coffee addict",
+  "24 | New York",
   "Coffee, climbing, bad puns",
   "Just here for the dog videos and recipes",
 ])("does not take '%s' for a missing name", (text) => {
   expect(parseProfileScreenshot(createProfileLines({ name: "", bio: [text] })).name).toBeNull();
 });
 
-it("ignores a link back to another app and a note over the avatar", () => {
-  const lines = [...createProfileLines(), createLine("◀ Hinge", 8, 34, 10), createLine("tired", 30, 90, 11)];
+it("ignores a link back to another app", () => {
+  const lines = [...createProfileLines(), createLine("◀ Hinge", 8, 34, 10)];
 
   expect(parseProfileScreenshot(lines)).toEqual(EXPECTED_PROFILE);
 });

@@ -2,11 +2,12 @@
 // and following counts: the handle is in the title bar above it, and the name is either directly above the counts
 // or the first line below them. Distances are in line heights, so the screen size does not matter.
 import { parseInstagramHandle } from "./instagram";
-import { cleanDisplayName } from "./screenshot-name";
+import { cleanDisplayName, isLikelyName } from "./screenshot-name";
 import {
   type CountsFrame,
   findCountsFrame,
   type Frame,
+  getBoundingFrame,
   groupIntoRows,
   type RecognizedLine,
 } from "./screenshot-rows";
@@ -38,12 +39,25 @@ function getBottom({ top, height }: Frame): number {
   return top + height;
 }
 
-function findNameAboveCounts(linesAbove: RecognizedLine[], counts: CountsFrame): RecognizedLine | undefined {
+function getRight({ left, width }: Frame): number {
+  return left + width;
+}
+
+function listLinesAboveCounts(rows: RecognizedLine[][], counts: CountsFrame): RecognizedLine[] {
+  const hasStatusBar = rows[0]?.some(({ text }) => CLOCK_OR_BATTERY_PATTERN.test(text));
+  return rows
+    .slice(hasStatusBar ? 1 : 0)
+    .flat()
+    .filter(({ frame }) => frame.top + frame.height / 2 < counts.top);
+}
+
+/** Returns the name's line, and the pronouns' line where recognition has separated them. */
+function listNameLinesAboveCounts(linesAbove: RecognizedLine[], counts: CountsFrame): RecognizedLine[] {
   // A wide layout has no title bar, and aligns the handle with the counts too.
   const title = counts.isInline ? findTitle(linesAbove) : undefined;
   return linesAbove
     .filter((line) => line !== title)
-    .findLast(
+    .filter(
       ({ frame }) =>
         Math.abs(frame.left - counts.left) <= 2 * frame.height &&
         counts.top - getBottom(frame) <= 1.8 * frame.height,
@@ -51,46 +65,50 @@ function findNameAboveCounts(linesAbove: RecognizedLine[], counts: CountsFrame):
 }
 
 /** The name starts at the margin. A button's label is centred, and shares its row with another. */
-function findNameBelowCounts(rows: RecognizedLine[][], counts: CountsFrame): RecognizedLine | undefined {
-  const [line, nextLine] = rows.find((row) => row.every(({ frame }) => frame.top >= getBottom(counts))) ?? [];
-  if (!line) return undefined;
+function findLineBelowCounts(rows: RecognizedLine[][], counts: CountsFrame): RecognizedLine | undefined {
+  const isCandidate = ({ frame: { left, top, height } }: RecognizedLine): boolean => {
+    const isAtMargin = left < counts.left / 5 || (counts.isInline && Math.abs(left - counts.left) <= height);
+    const distance = top - getBottom(counts);
+    return isAtMargin && distance >= 0 && distance <= 6 * height;
+  };
+  const [line, nextLine] = rows.find(([firstLine]) => firstLine && isCandidate(firstLine)) ?? [];
+  if (!line || !nextLine) return line;
 
-  const { left, top, width, height } = line.frame;
-  const isAtMargin = counts.isInline ? Math.abs(left - counts.left) <= height : left < counts.left / 4;
-  const isNearCounts = top - getBottom(counts) <= 6 * height;
-  const isButtonRow = nextLine !== undefined && nextLine.frame.left - (left + width) > 3 * height;
-  return isAtMargin && isNearCounts && !isButtonRow ? line : undefined;
+  const isButtonRow = nextLine.frame.left - (line.frame.left + line.frame.width) > 3 * line.frame.height;
+  return isButtonRow ? undefined : line;
 }
 
-function parseLeftToRight(lines: RecognizedLine[]): ScreenshotProfile & { counts: CountsFrame | null } {
+function parseLeftToRight(lines: RecognizedLine[]): ScreenshotProfile {
   const rows = groupIntoRows(lines);
   const counts = findCountsFrame(rows);
-  if (!counts) return { name: null, handle: null, counts };
+  if (!counts) return { name: null, handle: null };
 
-  const linesAbove = rows
-    .filter((row) => !row.some(({ text }) => CLOCK_OR_BATTERY_PATTERN.test(text)))
-    .flat()
-    .filter(({ frame }) => frame.top + frame.height / 2 < counts.top);
-  const nameLine = findNameAboveCounts(linesAbove, counts) ?? findNameBelowCounts(rows, counts);
+  const linesAbove = listLinesAboveCounts(rows, counts);
+  const nameLines = listNameLinesAboveCounts(linesAbove, counts);
+  const nameLine = nameLines.findLast(({ text }) => cleanDisplayName(text) !== null) ?? nameLines[0];
   const title = findTitle(linesAbove.filter((line) => line !== nameLine));
-  return {
-    name: cleanDisplayName(nameLine?.text ?? ""),
-    handle: parseInstagramHandle(findOnlyWord(title?.text ?? "") ?? ""),
-    counts,
-  };
+  const handle = parseInstagramHandle(findOnlyWord(title?.text ?? "") ?? "");
+  if (nameLine) return { name: cleanDisplayName(nameLine.text), handle };
+
+  // The layouts that set the name below the counts move the title away from the back arrow.
+  const allowsSingleWord = title !== undefined && title.frame.left > 0.75 * counts.left;
+  const text = findLineBelowCounts(rows, counts)?.text ?? "";
+  return { name: isLikelyName(text, { handle, allowsSingleWord }) ? cleanDisplayName(text) : null, handle };
 }
 
 function mirrorLines(lines: RecognizedLine[]): RecognizedLine[] {
-  const rightEdge = Math.max(...lines.map(({ frame }) => frame.left + frame.width));
-  return lines.map(({ text, frame }) => ({
-    text,
-    frame: { ...frame, left: rightEdge - frame.left - frame.width },
-  }));
+  const rightEdge = getRight(getBoundingFrame(lines));
+  return lines.map(({ text, frame }) => ({ text, frame: { ...frame, left: rightEdge - getRight(frame) } }));
+}
+
+/** In a right-to-left interface, the space for the avatar is to the right of the counts. */
+function isRightToLeft(lines: RecognizedLine[]): boolean {
+  const counts = findCountsFrame(groupIntoRows(lines));
+  if (!counts || counts.left > counts.width / 2) return false;
+  const bounds = getBoundingFrame(lines);
+  return getRight(bounds) - getRight(counts) > counts.left - bounds.left;
 }
 
 export function parseProfileScreenshot(lines: RecognizedLine[]): ScreenshotProfile {
-  const { name, handle, counts } = parseLeftToRight(lines);
-  // With no room for the avatar to the left of the counts, the interface runs from right to left.
-  const isRightToLeft = counts !== null && counts.left < counts.width / 4;
-  return { name: name ?? (isRightToLeft ? parseLeftToRight(mirrorLines(lines)).name : null), handle };
+  return parseLeftToRight(isRightToLeft(lines) ? mirrorLines(lines) : lines);
 }

@@ -20,8 +20,10 @@ const COUNT_COLUMN_COUNT = 3;
 
 /** A number with any separators and an optional short unit: "1,482", "10.4K", "1 234", "12,5 mil", "1.2万". */
 const COUNTS_PATTERN = /^(?:\p{Nd}[\p{Nd}.,'’٫٬\s]*(?:[\p{L}\p{M}]{1,4}\.?\s*|$)){1,3}$/u;
-/** A number followed by its label, as on a tablet or the website: "1,482 followers". */
-const LABELLED_COUNT_PATTERN = /\p{Nd}\S{0,8}\s+\p{L}{2}/gu;
+const NUMBER_PATTERN = /\p{Nd}+(?:[.,'’٫٬]\p{Nd}+)*/gu;
+/** Splits "87 posts 1 204 followers" into its labels. */
+const SPACED_NUMBER_PATTERN = /\p{Nd}+(?:[.,'’\s]\p{Nd}+)*/gu;
+const LABEL_PATTERN = /\p{L}\p{M}*\p{L}/u;
 
 function getCenterY({ frame }: RecognizedLine): number {
   return frame.top + frame.height / 2;
@@ -30,7 +32,8 @@ function getCenterY({ frame }: RecognizedLine): number {
 /** Returns rows from top to bottom, each from left to right. Recognition returns lines in no fixed order. */
 export function groupIntoRows(lines: RecognizedLine[]): RecognizedLine[][] {
   const sortedLines = lines
-    .map((line) => ({ ...line, text: line.text.trim() }))
+    // Recognition can read a lone 0 as the letter O.
+    .map((line) => ({ ...line, text: line.text.trim().replace(/^[oO]$/, "0") }))
     .filter(({ text }) => text !== "")
     .sort((first, second) => getCenterY(first) - getCenterY(second) || first.frame.left - second.frame.left);
 
@@ -43,7 +46,7 @@ export function groupIntoRows(lines: RecognizedLine[]): RecognizedLine[][] {
   return rows.map((row) => row.sort((first, second) => first.frame.left - second.frame.left));
 }
 
-function getBoundingFrame(lines: RecognizedLine[]): Frame {
+export function getBoundingFrame(lines: RecognizedLine[]): Frame {
   const frames = lines.map(({ frame }) => frame);
   const left = Math.min(...frames.map((frame) => frame.left));
   const top = Math.min(...frames.map((frame) => frame.top));
@@ -57,18 +60,17 @@ function countMatches(lines: RecognizedLine[], pattern: RegExp): number {
 }
 
 function isCountLine({ text }: RecognizedLine): boolean {
-  // Recognition can read 0 as the letter O.
-  return COUNTS_PATTERN.test(text) || /^[oO]$/.test(text);
+  return COUNTS_PATTERN.test(text);
 }
 
 /** Recognition can skip a lone digit, or merge neighbouring columns into one line. */
 function findStackedCounts(row: RecognizedLine[], linesBelow: RecognizedLine[]): RecognizedLine[] | null {
   const numbers = row.filter(isCountLine);
-  if (countMatches(numbers, /\S+/g) < COUNT_COLUMN_COUNT - 1) return null;
+  if (countMatches(numbers, NUMBER_PATTERN) < COUNT_COLUMN_COUNT - 1) return null;
 
   const { top, height } = getBoundingFrame(numbers);
   const labels = linesBelow.filter(
-    ({ text, frame }) => frame.top < top + 2.2 * height && !/\p{Nd}/u.test(text),
+    ({ text, frame }) => frame.top < top + 2 * height && !/\p{Nd}/u.test(text),
   );
   const labelWordCount = countMatches(labels, /[\p{L}\p{M}]+/gu);
   const isTable = numbers.length > COUNT_COLUMN_COUNT;
@@ -77,13 +79,18 @@ function findStackedCounts(row: RecognizedLine[], linesBelow: RecognizedLine[]):
     : null;
 }
 
+/** A wide layout sets each label beside its count, and recognition can merge the two in any layout. */
 function findInlineCounts(row: RecognizedLine[]): RecognizedLine[] | null {
-  const counts = row.filter(({ text }) => /^\p{Nd}/u.test(text));
-  if (countMatches(counts, LABELLED_COUNT_PATTERN) !== COUNT_COLUMN_COUNT) return null;
+  const counts = row.filter(({ text }) => /\p{Nd}/u.test(text));
+  const labels = counts
+    .flatMap(({ text }) => text.split(SPACED_NUMBER_PATTERN))
+    .filter((part) => LABEL_PATTERN.test(part));
+  const numberCount = countMatches(counts, SPACED_NUMBER_PATTERN);
+  if (numberCount !== COUNT_COLUMN_COUNT || labels.length < COUNT_COLUMN_COUNT) return null;
 
-  // The avatar takes the space on the left, unlike in a sentence that happens to hold three numbers.
+  // A sentence that holds three numbers is one line, and leaves no space for the avatar on its left.
   const { left, height } = getBoundingFrame(counts);
-  return left > 5 * height ? counts : null;
+  return counts.length === COUNT_COLUMN_COUNT || left > 3 * height ? counts : null;
 }
 
 /** Returns the frame around the post, follower and following counts and their labels. */
