@@ -63,6 +63,22 @@ test("photos swipe in the header and the viewer, and a swipe down closes the vie
   await expect(page).toHaveURL(/\/profiles\/[\w-]+$/);
 });
 
+test("a slow drag past the middle turns exactly one page", async ({ app, page }) => {
+  // With reduced motion, the carousel's own animation would end before the pager could replace it.
+  await page.emulateMedia({ reducedMotion: "no-preference" });
+  await app.openPath(page.url());
+  await openViewer(app);
+
+  await page.mouse.move(370, 420);
+  await page.mouse.down();
+  await page.mouse.move(30, 420, { steps: STEP_COUNT });
+  // A finger that has come to rest drifts back a little.
+  await page.mouse.move(40, 420, { steps: 3 * STEP_COUNT });
+  await page.mouse.up();
+
+  await expect(page.getByText("· 2 of 4")).toBeVisible();
+});
+
 test("a pinch zooms, and a drag then pans instead of turning the page", async ({ app, page }) => {
   await openViewer(app);
 

@@ -1,6 +1,6 @@
-import { type ReactNode, type Ref, useCallback, useImperativeHandle, useRef, useState } from "react";
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import type { SharedValue } from "react-native-reanimated";
+import { clamp, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { Carousel, type CarouselPanGesture, type CarouselRef } from "react-native-reanimated-carousel";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -14,7 +14,7 @@ export interface PagerHandle {
 interface MediaPagerProps<Item extends MediaItem> {
   ref?: Ref<PagerHandle>;
   items: Item[];
-  /** The page to show when the pager mounts, is resized, or gains or loses items. */
+  /** The page to show when the pager mounts or is resized, and when items are added, removed or reordered. */
   index: number;
   isSwipeEnabled?: boolean;
   progress?: SharedValue<number>;
@@ -44,23 +44,27 @@ export function MediaPager<Item extends MediaItem>({
     jumpToIndex: (newIndex) => carousel.current?.scrollTo({ index: newIndex, animated: false }),
   }));
 
-  const configureSwipe = useCallback(
-    (gesture: CarouselPanGesture) => {
-      // Vertical drags and two-finger gestures belong to the scroll view around the pager and the photo inside it.
-      gesture.activeOffsetX([-10, 10]).failOffsetY([-20, 20]).maxPointers(1);
-      gesture.config.touchAction = "pan-y";
+  const scrollOffset = useSharedValue(-index * width);
+  const itemIds = items.map(({ id }) => id);
+  const lastIndex = items.length - 1;
 
-      // The carousel turns the page only for a finger that is still moving, however far it has dragged.
-      const turnPage = (isForward: boolean): void =>
-        isForward ? carousel.current?.next() : carousel.current?.prev();
-      gesture.onEnd(({ translationX, velocityX }) => {
-        "worklet";
-        const isResting = translationX * velocityX <= 0 && Math.abs(velocityX) < MAX_RESTING_VELOCITY;
-        if (isResting && Math.abs(translationX) > width / 2) scheduleOnRN(turnPage, translationX < 0);
-      });
-    },
-    [width],
-  );
+  function configureSwipe(gesture: CarouselPanGesture): void {
+    // Vertical drags and two-finger gestures belong to the scroll view around the pager and the photo inside it.
+    gesture.activeOffsetX([-10, 10]).failOffsetY([-20, 20]).maxPointers(1);
+    gesture.config.touchAction = "pan-y";
+
+    // For a resting finger the carousel returns to the old page, however far it was dragged.
+    gesture.onEnd(({ velocityX }) => {
+      "worklet";
+      if (Math.abs(velocityX) >= MAX_RESTING_VELOCITY) return;
+      const nearestIndex = Math.round(clamp(-scrollOffset.get() / width, 0, lastIndex));
+      scrollOffset.set(
+        withTiming(-nearestIndex * width, { duration: PAGE_ANIMATION.duration }, (isFinished) => {
+          if (isFinished) scheduleOnRN(onIndexChange, nearestIndex);
+        }),
+      );
+    });
+  }
 
   return (
     <View
@@ -69,19 +73,22 @@ export function MediaPager<Item extends MediaItem>({
       style={StyleSheet.absoluteFill}
     >
       <Carousel
-        key={`${width}:${items.length}`}
+        key={`${width}:${itemIds.join()}`}
         ref={carousel}
-        data={items}
-        keyExtractor={({ id }) => id}
+        data={itemIds}
         defaultIndex={index}
         renderWindowSize={2}
         scrollEnabled={isSwipeEnabled && items.length > 1}
         animation={PAGE_ANIMATION}
         progress={progress}
+        scrollOffsetValue={scrollOffset}
         onConfigurePanGesture={configureSwipe}
         onScrollStart={onSwipeStart}
         onSnapToItem={onIndexChange}
-        renderItem={(page) => <View style={{ width, height }}>{renderPage(page.item, page.index)}</View>}
+        renderItem={(page) => {
+          const item = items[page.index];
+          return <View style={{ width, height }}>{item && renderPage(item, page.index)}</View>;
+        }}
         style={{ width, height }}
       />
     </View>
