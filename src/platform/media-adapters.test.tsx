@@ -4,6 +4,7 @@ import { Camera, CameraView } from "expo-camera";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { getLocales } from "expo-localization";
 import { createRef } from "react";
+import { AppState } from "react-native";
 
 import { runSystemDialog } from "@/services/system-dialog";
 
@@ -35,6 +36,16 @@ describe("mediaPicker", () => {
         shouldDownloadFromNetwork: true,
       }),
     );
+  });
+
+  it("ends the system dialog when the app is active again, while the files are still being copied", async () => {
+    jest.mocked(launchImageLibraryAsync).mockReturnValue(new Promise(() => {}));
+    void mediaPicker.pickMedia();
+
+    const [, handleAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+    handleAppState("active");
+
+    await expect(jest.mocked(runSystemDialog).mock.results.at(-1).value).resolves.toBeUndefined();
   });
 
   it("maps a pending selection, and treats an unknown type as an image", async () => {

@@ -4,6 +4,7 @@ import {
   type ImagePickerResult,
   launchImageLibraryAsync,
 } from "expo-image-picker";
+import { AppState } from "react-native";
 
 import type { PickedMedia } from "@/domain/picked-media";
 import { MAX_PICKED_ITEM_COUNT, type MediaPicker } from "@/services/media-picker";
@@ -18,11 +19,26 @@ function listPickedMedia({ assets }: ImagePickerResult): PickedMedia[] {
   }));
 }
 
+/** `result` stays pending while the files are copied, and leaving the app in that time must lock it as usual. */
+function waitUntilPickerCloses(result: Promise<ImagePickerResult>): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") stopWaiting();
+    });
+    result.then(stopWaiting, stopWaiting);
+
+    function stopWaiting(): void {
+      subscription.remove();
+      resolve();
+    }
+  });
+}
+
 /** At quality 1 the picker copies an image without decoding it, so a corrupt image does not fail the selection. */
 async function launchPicker(options: ImagePickerOptions): Promise<PickedMedia[]> {
-  return listPickedMedia(
-    await runSystemDialog(() => launchImageLibraryAsync({ quality: 1, exif: true, ...options })),
-  );
+  const result = launchImageLibraryAsync({ quality: 1, exif: true, ...options });
+  await runSystemDialog(() => waitUntilPickerCloses(result));
+  return listPickedMedia(await result);
 }
 
 export const mediaPicker: MediaPicker = {

@@ -6,8 +6,8 @@ export type AppVisibility = AppStatus | "behind-dialog";
 let openDialogCount = 0;
 
 /**
- * Runs a call that shows system UI: a picker, the share sheet, a permission or biometric prompt. Such UI takes the
- * app out of the foreground although the user has not left it.
+ * Runs a call that shows system UI: a picker, the share sheet, a permission or biometric prompt. On Android such UI
+ * sends the app to the background although the user has not left it.
  */
 export async function runSystemDialog<Result>(showDialog: () => Promise<Result>): Promise<Result> {
   openDialogCount += 1;
@@ -19,8 +19,9 @@ export async function runSystemDialog<Result>(showDialog: () => Promise<Result>)
 }
 
 /**
- * Reports each change of `appStatus`, as "behind-dialog" where a system dialog explains it. A dialog causes one step
- * from "active": to "inactive" on iOS, to "background" on Android. A further step means that the user has left.
+ * Reports each change of `appStatus`, and a direct change from "active" to "background" during a system dialog as
+ * "behind-dialog". Only Android makes that change. iOS reaches "background" through "inactive", and only when the
+ * user has left.
  */
 export function subscribeToVisibility(
   appStatus: Observable<AppStatus>,
@@ -28,7 +29,7 @@ export function subscribeToVisibility(
 ): () => void {
   let previousStatus = appStatus.getValue();
   return appStatus.subscribe((status) => {
-    const isBehindDialog = previousStatus === "active" && openDialogCount > 0;
+    const isBehindDialog = openDialogCount > 0 && previousStatus === "active" && status === "background";
     previousStatus = status;
     listener(isBehindDialog ? "behind-dialog" : status);
   });
