@@ -9,7 +9,9 @@ export function VideoPlayer({ uri, onError }: VideoPlayerProps): ReactNode {
   const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.allowsExternalPlayback = false;
   });
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEventListener(player, "statusChange", ({ status }) => {
     if (status === "error") onError();
   });

@@ -49,6 +49,15 @@ describe("the privacy overlay", () => {
     },
   );
 
+  it("covers the journal in the iOS app switcher while a picker is open", async () => {
+    const device = await createTestDevice();
+    await renderApp(device);
+
+    await runSystemDialog(() => setAppStatus(device, "inactive"));
+
+    expect(screen.getByTestId("privacy-overlay")).toBeOnTheScreen();
+  });
+
   it("is backed by the system's own protection from launch", async () => {
     const device = await createTestDevice();
 
@@ -105,7 +114,7 @@ describe("the app lock", () => {
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 
-  it("is not triggered by a picker", async () => {
+  it("is not triggered by an Android picker", async () => {
     const device = await createLockedDevice();
     await renderApp(device);
     device.services.authenticator.result = "cancelled";
@@ -167,7 +176,7 @@ describe("the app lock's settings", () => {
     await renderApp(device, "/settings");
 
     await pressElement("switch", "App lock");
-    await pressButton("Open settings");
+    await pressButton("Open Settings");
 
     expect(device.services.device.openSystemSettings).toHaveBeenCalled();
     expect(screen.getByRole("switch", { name: "App lock" })).not.toBeChecked();

@@ -37,7 +37,7 @@ export function AppLockRows(): ReactNode {
     const isConfirmed = await confirmAction({
       title: "Set a passcode first",
       message: "App lock uses this device's own passcode. Set one in your device settings, then come back.",
-      confirmLabel: "Open settings",
+      confirmLabel: "Open Settings",
       cancelLabel: "Not now",
     });
     if (isConfirmed) await device.openSystemSettings();

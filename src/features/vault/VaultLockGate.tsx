@@ -1,14 +1,12 @@
-import { useIsFocused } from "expo-router";
-import { type ReactNode, use, useEffect, useId, useRef, useState } from "react";
+import { type ReactNode, useEffect, useId, useRef, useState } from "react";
 
 import { Button } from "@/components/Button";
-import { useIsCallScreenShown } from "@/components/call-screen-context";
 import { cancelConfirmation } from "@/components/ConfirmationHost";
 import { showToast } from "@/components/ToastHost";
-import { IsAppLockedContext } from "@/features/app-lock/app-lock-context";
 import { createLockController, type LockedStatus } from "@/features/app-lock/lock-controller";
 import { LockPanel, UnlockButton } from "@/features/app-lock/LockPanel";
 import { UNLOCK_FAILURE_MESSAGES } from "@/features/app-lock/unlock-text";
+import { useIsScreenVisible } from "@/features/app-lock/use-is-screen-visible";
 import { useUnlockMethod } from "@/features/app-lock/use-unlock-method";
 import type { UnlockMethod } from "@/services/authenticator";
 import { useServices } from "@/services/services-context";
@@ -21,25 +19,23 @@ import { VaultContainer } from "./VaultContainer";
 export function VaultLockGate({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const method = useUnlockMethod();
-  const isAppLocked = use(IsAppLockedContext);
-  const isCallScreenShown = useIsCallScreenShown();
-  const isOnScreen = useIsFocused() && !isAppLocked && !isCallScreenShown;
+  const isVisible = useIsScreenVisible();
   const [lock] = useState(() =>
     createLockController(services, "locked", () =>
       services.authenticator.authenticateOwner("Unlock the Vault"),
     ),
   );
   const status = useObservable(lock.status);
-  useScreenCaptureBlock(isOnScreen);
+  useScreenCaptureBlock(isVisible);
 
   useEffect(() => lock.startAutoLock(0), [lock]);
   useEffect(() => {
-    if (!isOnScreen) lock.lockNow();
-  }, [isOnScreen, lock]);
+    if (!isVisible) lock.lockNow();
+  }, [isVisible, lock]);
 
   // Only opening the Vault prompts by itself. On a return to the app, a glance at Face ID must not reveal it.
   const hasPrompted = useRef(false);
-  const canPrompt = isOnScreen && method !== undefined && method !== "passcode" && method !== "none";
+  const canPrompt = isVisible && method !== undefined && method !== "passcode" && method !== "none";
   useEffect(() => {
     if (!canPrompt || hasPrompted.current) return;
     hasPrompted.current = true;
@@ -87,7 +83,7 @@ function LockedVault({ method, status, onUnlock }: LockedVaultProps): ReactNode 
         title="The Vault needs a passcode"
         message="This device has none, so anyone holding it could look inside. Set one in your device settings, then come back."
       >
-        <Button label="Open settings" onPress={() => void device.openSystemSettings()} />
+        <Button label="Open Settings" onPress={() => void device.openSystemSettings()} />
       </LockPanel>
     );
   }

@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsCallScreenShown } from "@/components/call-screen-context";
 import { IconButton } from "@/components/IconButton";
 import { PhotoCaption } from "@/components/PhotoCaption";
 import { type Option, SegmentedControl } from "@/components/SegmentedControl";
@@ -11,6 +10,7 @@ import { Touchable } from "@/components/Touchable";
 import { useDiscardGuard } from "@/components/use-discard-guard";
 import { MAX_VIDEO_BYTES } from "@/domain/media";
 import type { PickedMedia } from "@/domain/picked-media";
+import { useIsScreenVisible } from "@/features/app-lock/use-is-screen-visible";
 import type { CameraHandle, ViewfinderProps } from "@/services/camera";
 import { useServices } from "@/services/services-context";
 import { PHOTO_COLORS } from "@/theme/colors";
@@ -64,11 +64,14 @@ export function CameraCapture({ onCapture, onError }: CameraCaptureProps): React
     if (isRecording) return appStatus.subscribe(() => cameraHandle.current?.stopRecording());
   }, [appStatus, isRecording]);
 
-  // A Rescue Call needs the audio session, and a lit torch would give it away.
-  const isCallScreenShown = useIsCallScreenShown();
+  // A covered camera is released, because the system's camera indicator would expose a Rescue Call.
+  // Unmounting discards a capture in progress, so that is completed first.
+  const isVisible = useIsScreenVisible();
+  const isCameraOpen = isVisible || captureMutation.isPending;
+  if (isReady && !isCameraOpen) setIsReady(false);
   useEffect(() => {
-    if (isCallScreenShown) cameraHandle.current?.stopRecording();
-  }, [isCallScreenShown]);
+    if (!isVisible) cameraHandle.current?.stopRecording();
+  }, [isVisible]);
 
   async function changeMode(newMode: Mode): Promise<void> {
     if (newMode === "video") {
@@ -135,15 +138,17 @@ export function CameraCapture({ onCapture, onError }: CameraCaptureProps): React
         </View>
       }
     >
-      <camera.Viewfinder
-        ref={cameraHandle}
-        mode={mode}
-        facing={facing}
-        isFlashOn={isFlashOn && !isCallScreenShown}
-        isMuted={mode === "image" || !hasMicrophone || (isCallScreenShown && !isRecording)}
-        onReady={() => setIsReady(true)}
-        onError={onError}
-      />
+      {isCameraOpen && (
+        <camera.Viewfinder
+          ref={cameraHandle}
+          mode={mode}
+          facing={facing}
+          isFlashOn={isFlashOn}
+          isMuted={mode === "image" || !hasMicrophone}
+          onReady={() => setIsReady(true)}
+          onError={onError}
+        />
+      )}
       {mode === "video" && !hasMicrophone && (
         <PhotoCaption icon="mic-off" text="No sound" style={styles.caption} />
       )}

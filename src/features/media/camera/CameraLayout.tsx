@@ -16,7 +16,6 @@ interface CameraLayoutProps {
   children: ReactNode;
 }
 
-/** `children`, a camera or a player, are unmounted while another screen covers this one. */
 export function CameraLayout({ header, footer, children }: CameraLayoutProps): ReactNode {
   const padding = useScreenPadding();
   const isFocused = useIsFocused();
@@ -27,7 +26,7 @@ export function CameraLayout({ header, footer, children }: CameraLayoutProps): R
         <IconButton icon="close" label="Close" onPress={navigateBack} />
         {header}
       </View>
-      <View style={styles.frame}>{isFocused && children}</View>
+      <View style={styles.frame}>{children}</View>
       <View style={styles.footer}>{footer}</View>
     </View>
   );
