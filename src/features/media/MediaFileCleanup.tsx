@@ -7,7 +7,6 @@ import { deleteUnreferencedFiles } from "@/db/media-files";
 import { IMPORT_CACHE_DIRECTORIES } from "@/domain/media-paths";
 import { useServices } from "@/services/services-context";
 
-import { IMPORT_SCOPE } from "./import/import-scope";
 import { formatImportSummary } from "./import/import-summary";
 import { importPendingSelection } from "./import/library-picker";
 
@@ -18,32 +17,31 @@ export function MediaFileCleanup(): ReactNode {
   const { fileStore } = services;
 
   const { mutate: finishPendingImport } = useMutation({
-    scope: IMPORT_SCOPE,
     mutationFn: () => importPendingSelection(database, services),
     onSuccess: (result) => result && showToast({ message: formatImportSummary(result) }),
     meta: { errorMessage: "The photos you chose weren't added. Please choose them again." },
   });
   // The two deletions show no error, because the user cannot act on one and the next launch repeats them.
   const { mutate: deleteTemporaryFiles } = useMutation({
-    scope: IMPORT_SCOPE,
     async mutationFn() {
       for (const directory of Object.values(IMPORT_CACHE_DIRECTORIES)) {
         await fileStore.deleteDirectory(fileStore.getCacheUri(directory));
       }
     },
+    // The picker copies a pending selection only when it is asked for it.
+    onSettled: () => finishPendingImport(),
   });
   const { mutate: deletePurgedFiles } = useMutation({
     mutationFn: () => deleteUnreferencedFiles(database, fileStore),
   });
 
   useEffect(() => {
-    finishPendingImport();
     deleteTemporaryFiles();
     deletePurgedFiles();
     return database.subscribeToChanges((changedTables) => {
       if (changedTables.has("media") && changedTables.has("tombstones")) deletePurgedFiles();
     });
-  }, [database, deletePurgedFiles, deleteTemporaryFiles, finishPendingImport]);
+  }, [database, deletePurgedFiles, deleteTemporaryFiles]);
 
   return null;
 }

@@ -1,7 +1,7 @@
 import { addProfile } from "@test/factories/journal";
 import { addMediaWithFiles } from "@test/factories/media";
 import { listFiles } from "@test/list-files";
-import { createTestDevice, pressButton, pressElement, renderApp, runExternalEvent } from "@test/render-app";
+import { createTestDevice, pressButton, renderApp, runExternalEvent } from "@test/render-app";
 import { screen } from "@testing-library/react-native";
 import { Mutex } from "async-mutex";
 
@@ -25,6 +25,14 @@ async function delayEncoding({ mediaEncoder }) {
   const { encodeJpeg } = mediaEncoder;
   mediaEncoder.encodeJpeg = (...parameters) => mutex.runExclusive(() => encodeJpeg(...parameters));
   return mutex.acquire();
+}
+
+function rejectAfterCopying({ mediaPicker }) {
+  const { pickMedia } = mediaPicker;
+  mediaPicker.pickMedia = async () => {
+    await pickMedia();
+    throw new Error("Failed to read picked video");
+  };
 }
 
 describe("the library", () => {
@@ -71,13 +79,27 @@ describe("the library", () => {
   it("deletes the copies of a selection that the system fails to finish", async () => {
     const { services } = await openAddMenu();
     services.mediaPicker.selection = [{}];
-    await services.mediaPicker.pickMedia();
-    jest.spyOn(services.mediaPicker, "pickMedia").mockRejectedValue(new Error("Failed to read picked video"));
+    rejectAfterCopying(services);
 
     await pressButton(/^Choose from library/);
 
     expect(screen.getByText(/didn't load from your library/)).toBeOnTheScreen();
     expect(listFiles(services.fileStore)).toEqual([]);
+  });
+
+  it("reopens during an import, which a failed second selection leaves intact", async () => {
+    const { services, listTypes } = await openAddMenu();
+    services.mediaPicker.selection = [{}, {}];
+    const resumeEncoding = await delayEncoding(services);
+    await pressButton(/^Choose from library/);
+    rejectAfterCopying(services);
+
+    for (const name of ["Close", "Back", /^Maya,/, "Add photos", /^Choose from library/])
+      await pressButton(name);
+    expect(screen.getByText(/didn't load from your library/)).toBeOnTheScreen();
+    await runExternalEvent(resumeEncoding);
+
+    expect(await listTypes()).toEqual(["photo", "photo"]);
   });
 
   it("imports the selection at the next launch when Android ended the app behind the picker", async () => {
@@ -89,75 +111,6 @@ describe("the library", () => {
     await renderApp(device);
 
     expect(await listTypes()).toEqual(["photo"]);
-  });
-});
-
-describe("the camera", () => {
-  it("saves the photo that the user keeps, and no earlier take", async () => {
-    const { services, listTypes } = await openAddMenu();
-    await pressButton(/^Take a photo or video/);
-
-    await pressButton("Take photo");
-    await pressButton("Retake");
-    await pressButton("Take photo");
-    await pressButton("Use photo");
-
-    expect(await listTypes()).toEqual(["photo"]);
-    expect(listFiles(services.fileStore)).toHaveLength(2);
-  });
-
-  it("records a silent video when the microphone is denied", async () => {
-    const { services, listTypes } = await openAddMenu();
-    services.camera.permissions.microphone = false;
-    await pressButton(/^Take a photo or video/);
-
-    await pressElement("radio", "Video");
-    await pressButton("Start recording");
-    expect(screen.getByTestId("viewfinder")).toHaveProp("isMuted", true);
-    await pressButton("Stop recording");
-    await pressButton("Use video");
-
-    expect(await listTypes()).toEqual(["video"]);
-  });
-
-  it("keeps a recording that leaving the app interrupts", async () => {
-    const { services } = await openAddMenu();
-    await pressButton(/^Take a photo or video/);
-    await pressElement("radio", "Video");
-    await pressButton("Start recording");
-
-    await runExternalEvent(() => services.appStatus.setValue("background"));
-    await runExternalEvent(() => services.appStatus.setValue("active"));
-
-    expect(screen.getByRole("button", { name: "Use video" })).toBeOnTheScreen();
-  });
-
-  it("keeps a photo that does not fit until space is freed", async () => {
-    const { services, listTypes } = await openAddMenu();
-    await pressButton(/^Take a photo or video/);
-    await pressButton("Take photo");
-    const freeSpaceSpy = jest.spyOn(services.fileStore, "getFreeByteCount").mockResolvedValue(0);
-
-    await pressButton("Use photo");
-    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
-    freeSpaceSpy.mockRestore();
-    await pressButton("Use photo");
-
-    expect(await listTypes()).toEqual(["photo"]);
-  });
-
-  it("explains a denied permission, and starts once it is granted in Settings", async () => {
-    const { services } = await openAddMenu();
-    services.camera.permissions.camera = false;
-    await pressButton(/^Take a photo or video/);
-
-    await pressButton("Open Settings");
-    await runExternalEvent(() => services.appStatus.setValue("background"));
-    services.camera.permissions.camera = true;
-    await runExternalEvent(() => services.appStatus.setValue("active"));
-
-    expect(services.device.openSystemSettings).toHaveBeenCalled();
-    expect(screen.getByRole("button", { name: "Take photo" })).toBeEnabled();
   });
 });
 

@@ -13,7 +13,6 @@ import { createProfile } from "@/db/profiles";
 import type { ProfileDetails } from "@/domain/profile-form";
 import { getImportErrorMessage } from "@/features/media/import/import-error";
 import { storeMedia } from "@/features/media/import/import-media";
-import { IMPORT_SCOPE } from "@/features/media/import/import-scope";
 import { discardPreparedMedia } from "@/features/media/import/prepare-media";
 import { ProfileForm } from "@/features/profiles/editor/ProfileForm";
 import { useServices } from "@/services/services-context";
@@ -22,6 +21,9 @@ import { pickAndReadScreenshot, type ReadScreenshot } from "./read-screenshot";
 import { ScreenshotIllustration } from "./ScreenshotIllustration";
 import { ScreenshotSummary } from "./ScreenshotSummary";
 
+/** Mutations in one scope run in order, so the files are not deleted while they are being saved. */
+const SCREENSHOT_SCOPE = { id: "screenshot-import" };
+
 export function ScreenshotImportScreen(): ReactNode {
   const database = useDatabase();
   const services = useServices();
@@ -29,7 +31,7 @@ export function ScreenshotImportScreen(): ReactNode {
   const [screenshot, setScreenshot] = useState<ReadScreenshot | null>(null);
 
   const { mutate: discardScreenshot } = useMutation({
-    scope: IMPORT_SCOPE,
+    scope: SCREENSHOT_SCOPE,
     mutationFn: ({ media }: ReadScreenshot) => discardPreparedMedia(services.fileStore, media),
   });
   useEffect(() => {
@@ -37,7 +39,6 @@ export function ScreenshotImportScreen(): ReactNode {
   }, [discardScreenshot, screenshot]);
 
   const reading = useMutation({
-    scope: IMPORT_SCOPE,
     mutationFn: () => pickAndReadScreenshot(services),
     onSuccess(newScreenshot) {
       if (!newScreenshot) return;
@@ -46,7 +47,7 @@ export function ScreenshotImportScreen(): ReactNode {
     },
   });
   const saving = useMutation({
-    scope: IMPORT_SCOPE,
+    scope: SCREENSHOT_SCOPE,
     mutationFn(details: ProfileDetails) {
       if (!screenshot) throw new Error("The form was submitted without a screenshot");
       return storeMedia(database, services, screenshot.media, (transaction) =>

@@ -17,7 +17,6 @@ import { useServices } from "@/services/services-context";
 
 import { IMPORT_FAILURE_MESSAGES } from "../import/import-error";
 import { importMedia, type ImportResult } from "../import/import-media";
-import { IMPORT_SCOPE } from "../import/import-scope";
 import { formatImportSummary } from "../import/import-summary";
 import { JournalVideo } from "../JournalVideo";
 import { CameraLayout } from "./CameraLayout";
@@ -29,6 +28,9 @@ interface CaptureReviewProps {
   onRetake(): void;
 }
 
+/** Mutations in one scope run in order, so the file is not deleted while it is being saved. */
+const CAPTURE_SCOPE = { id: "camera-capture" };
+
 export function CaptureReview({ profileId, capture, onRetake }: CaptureReviewProps): ReactNode {
   const database = useDatabase();
   const services = useServices();
@@ -36,7 +38,7 @@ export function CaptureReview({ profileId, capture, onRetake }: CaptureReviewPro
   const allowLeaving = useDiscardGuard(true);
 
   const saving = useMutation({
-    scope: IMPORT_SCOPE,
+    scope: CAPTURE_SCOPE,
     // An import deletes its input even when it fails, and a capture exists nowhere else.
     async mutationFn() {
       const uri = capture.uri.replace(/[^/]+$/, "copy-$&");
@@ -46,7 +48,7 @@ export function CaptureReview({ profileId, capture, onRetake }: CaptureReviewPro
     meta: SAVE_ERROR_META,
   });
   const { mutate: deleteCapture } = useMutation({
-    scope: IMPORT_SCOPE,
+    scope: CAPTURE_SCOPE,
     mutationFn: () => fileStore.deleteFile(capture.uri),
   });
   useEffect(() => () => deleteCapture(), [deleteCapture]);

@@ -7,7 +7,7 @@ export const IMPORT_FAILURE_MESSAGES: Record<ImportFailureReason, string> = {
   unreadable: "That file couldn't be read. It may be damaged, or in a format this device can't open.",
   "no-space": "Your device is out of storage. Free up some space and try again.",
   "not-picked":
-    "Something you chose didn't load from your library. If it's in the cloud, check your connection, or try again without it.",
+    "Nothing was added, because an item didn't load from your library. Check your connection, or try again without it.",
   "not-saved": "That didn't save. Please try again.",
 };
 

@@ -2,21 +2,31 @@ import type { Database } from "@/db/database";
 import { readSetting, writeSetting } from "@/db/settings";
 import { IMPORT_CACHE_DIRECTORIES } from "@/domain/media-paths";
 import { PICKER_PROFILE_ID_SETTING, type PickedMedia } from "@/domain/picked-media";
+import type { FileStore } from "@/services/file-store";
 import type { Services } from "@/services/services";
 
 import { ImportError, isDiskFull } from "./import-error";
 import { importMedia, type ImportResult } from "./import-media";
 
-/** Runs `pick`. One item that the system cannot copy fails the whole selection, so the other copies are deleted. */
+async function listPickerCopies(fileStore: FileStore): Promise<string[]> {
+  const entries = await fileStore.listDirectory(fileStore.getCacheUri(IMPORT_CACHE_DIRECTORIES.picker));
+  return entries.map(({ name }) => fileStore.getCacheUri(`${IMPORT_CACHE_DIRECTORIES.picker}/${name}`));
+}
+
+/** Runs `pick`. One item that the system cannot copy fails the whole selection, so its other copies are deleted. */
 export async function runPicker<Result>(
   { fileStore }: Services,
   pick: () => Promise<Result>,
 ): Promise<Result> {
+  // These belong to an import that is still running.
+  const earlierCopies = new Set(await listPickerCopies(fileStore));
   try {
     return await pick();
   } catch (error) {
     const reason = (await isDiskFull(fileStore)) ? "no-space" : "not-picked";
-    await fileStore.deleteDirectory(fileStore.getCacheUri(IMPORT_CACHE_DIRECTORIES.picker));
+    for (const uri of await listPickerCopies(fileStore)) {
+      if (!earlierCopies.has(uri)) await fileStore.deleteFile(uri);
+    }
     throw new ImportError(reason, "The picker rejected the selection", { cause: error });
   }
 }

@@ -8,7 +8,6 @@ import { useServices } from "@/services/services-context";
 
 import { getImportErrorMessage } from "./import-error";
 import { importMedia, type ImportResult } from "./import-media";
-import { IMPORT_SCOPE } from "./import-scope";
 import { formatImportSummary } from "./import-summary";
 import { ImportFailuresSheet } from "./ImportFailuresSheet";
 import { type ImportProgress, ImportProgressSheet } from "./ImportProgressSheet";
@@ -66,7 +65,6 @@ export function useLibraryImport(target: ProfileTarget): LibraryImport {
   }
 
   const mutation = useMutation({
-    scope: IMPORT_SCOPE,
     mutationFn: importFromLibrary,
     onError: (error) => showToast({ message: getImportErrorMessage(error) }),
   });
