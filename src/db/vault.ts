@@ -1,3 +1,5 @@
+import { ENCRYPTED_SUFFIX } from "@/domain/media-paths";
+
 import type { Reader } from "./database";
 import { selectStoredMedia, type StoredMedia } from "./media";
 
@@ -44,8 +46,8 @@ const REQUIRES_ENCRYPTION_SQL =
 export async function listMismatchedMediaIds(reader: Reader): Promise<string[]> {
   const rows = await reader.selectRows<{ id: string }>(
     `SELECT id, ${REQUIRES_ENCRYPTION_SQL} AS requiresEncryption FROM media
-     WHERE (localUri LIKE '%.encrypted') != requiresEncryption
-        OR (thumbnailUri LIKE '%.encrypted') != requiresEncryption`,
+     WHERE (localUri GLOB '*${ENCRYPTED_SUFFIX}') != requiresEncryption
+        OR (thumbnailUri GLOB '*${ENCRYPTED_SUFFIX}') != requiresEncryption`,
   );
   return rows.map(({ id }) => id);
 }

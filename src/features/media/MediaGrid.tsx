@@ -16,8 +16,7 @@ interface MediaGridProps<Item extends MediaItem> {
   /** Replaces the stored thumbnail. */
   renderThumbnail?(item: Item): ReactNode;
   onOpenItem(item: Item): void;
-  header?: ReactElement;
-  emptyState?: ReactElement;
+  emptyState: ReactElement;
 }
 
 const PREFERRED_TILE_WIDTH = 170;
@@ -31,7 +30,6 @@ export function MediaGrid<Item extends MediaItem>({
   coverMediaId,
   renderThumbnail,
   onOpenItem,
-  header,
   emptyState,
 }: MediaGridProps<Item>): ReactNode {
   const padding = useScreenPadding();
@@ -58,7 +56,6 @@ export function MediaGrid<Item extends MediaItem>({
             />
           </View>
         )}
-        ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
         ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
         // New items are inserted at the top, and the list would scroll to keep them out of view.
         maintainVisibleContentPosition={{ disabled: true }}

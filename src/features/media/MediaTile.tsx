@@ -27,6 +27,11 @@ interface MediaTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A screenshot is recognizable by its title bar. */
+export function getCropPosition({ type }: MediaItem): "top" | "center" {
+  return type === "screenshot" ? "top" : "center";
+}
+
 export function MediaTile({
   item,
   thumbnail,
@@ -53,10 +58,7 @@ export function MediaTile({
         color="textDisabled"
       />
       {thumbnail === undefined ? (
-        <StoredImage
-          path={item.thumbnailUri}
-          contentPosition={item.type === "screenshot" ? "top" : "center"}
-        />
+        <StoredImage path={item.thumbnailUri} contentPosition={getCropPosition(item)} />
       ) : (
         <View style={StyleSheet.absoluteFill}>{thumbnail}</View>
       )}

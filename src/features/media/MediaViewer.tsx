@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -33,6 +33,15 @@ function useCurrentIndex(items: MediaItem[], initialId: string): [number, (index
   return [index, setIndex];
 }
 
+/** A swipe from the left edge shows the previous item, so it must not also leave the screen. */
+function useDisabledBackSwipe(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+}
+
 /** Covers its parent with swipeable pages. It is dark in both themes. */
 export function MediaViewer<Item extends MediaItem>({
   items,
@@ -49,6 +58,7 @@ export function MediaViewer<Item extends MediaItem>({
   const [immersiveId, setImmersiveId] = useState<string | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  useDisabledBackSwipe();
 
   const item = items[index];
   const shouldClose = !item && isFocused;

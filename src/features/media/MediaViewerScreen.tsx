@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { navigateBack } from "@/components/navigate-back";
@@ -30,9 +30,6 @@ async function listViewerItems(
   const profileMedia = await readProfileMedia(reader, profileId);
   return profileMedia ? filterMedia(profileMedia, mediaFilterSchema.catch("all").parse(filter)) : [];
 }
-
-// A swipe from the left shows the previous item, so it must not also go back.
-const SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function MediaViewerScreen(): ReactNode {
   const { id, profileId = "", filter, day } = useLocalSearchParams<Partial<ViewerScope> & { id: string }>();
@@ -69,20 +66,17 @@ export function MediaViewerScreen(): ReactNode {
   }
 
   return (
-    <>
-      <Stack.Screen options={SCREEN_OPTIONS} />
-      <MediaViewer
-        items={query.data}
-        initialId={id}
-        onClose={navigateBack}
-        renderPage={renderPage}
-        renderFooter={(item) => (
-          <>
-            {item.type === "photo" && <PhotoLabels key={item.id} mediaId={item.id} />}
-            <ProfileMediaActions profileId={item.profileId} items={[item]} />
-          </>
-        )}
-      />
-    </>
+    <MediaViewer
+      items={query.data}
+      initialId={id}
+      onClose={navigateBack}
+      renderPage={renderPage}
+      renderFooter={(item) => (
+        <>
+          {item.type === "photo" && <PhotoLabels key={item.id} mediaId={item.id} />}
+          <ProfileMediaActions profileId={item.profileId} items={[item]} />
+        </>
+      )}
+    />
   );
 }

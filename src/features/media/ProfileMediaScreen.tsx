@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { ScrollView } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
@@ -10,14 +9,15 @@ import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import { ScreenContainer } from "@/components/ScreenContainer";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import type { Option } from "@/components/SegmentedControl";
-import { useScreenPadding } from "@/components/use-screen-padding";
 import { filterMedia, type MediaFilter, type ProfileMedia } from "@/domain/profile-media";
 
+import { GridFilter } from "./GridFilter";
 import { useProfileMediaQuery } from "./media-queries";
 import { MediaGrid } from "./MediaGrid";
 import { NoMediaState } from "./NoMediaState";
 import { openViewer } from "./open-viewer";
 import { ProfileMediaActions } from "./ProfileMediaActions";
+import { SelectionHeader } from "./SelectionHeader";
 import { useAddMedia } from "./use-add-media";
 import { useMediaSelection } from "./use-media-selection";
 
@@ -42,7 +42,6 @@ function MediaBrowser({
   profileId: string;
   profileMedia: ProfileMedia;
 }): ReactNode {
-  const padding = useScreenPadding();
   const [filter, setFilter] = useState<MediaFilter>("all");
   const items = filterMedia(profileMedia, filter);
   const selection = useMediaSelection(items);
@@ -51,10 +50,7 @@ function MediaBrowser({
   const hasMedia = profileMedia.items.length > 0;
 
   const header = selection.isSelecting ? (
-    <ScreenHeader overline={profileName} title={`${selection.selectedItems.length} selected`}>
-      <IconButton icon="checkmark-done" label="Select all" onPress={selection.selectAllItems} />
-      <IconButton icon="close" label="Cancel selection" onPress={selection.stopSelecting} />
-    </ScreenHeader>
+    <SelectionHeader overline={profileName} selection={selection} />
   ) : (
     <ScreenHeader navigation="back" overline={profileName} title="Media">
       {items.length > 0 && <Chip label="Select" onPress={selection.startSelecting} />}
@@ -93,26 +89,7 @@ function MediaBrowser({
         )
       }
     >
-      {hasMedia && (
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label="Type"
-          showsHorizontalScrollIndicator={false}
-          style={{ flexGrow: 0 }}
-          contentContainerStyle={{ gap: 7, paddingHorizontal: padding.horizontal }}
-        >
-          {FILTER_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              isSelected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      {hasMedia && <GridFilter label="Type" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
       <MediaGrid
         key={filter}
         items={items}

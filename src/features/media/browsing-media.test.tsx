@@ -2,6 +2,7 @@ import { cpSync, rmSync } from "node:fs";
 
 import { signInTestDevices } from "@test/factories/account";
 import { addProfile } from "@test/factories/journal";
+import { addScheduledCall } from "@test/factories/rescue-call";
 import { addKeyedMedia, findPlaintextFiles, setUpVault } from "@test/factories/vault";
 import { TEST_START_TIME } from "@test/fakes/clock";
 import { createNodeFileStore } from "@test/fakes/file-store";
@@ -19,7 +20,8 @@ import { Image } from "expo-image";
 
 import { readProfileMedia } from "@/db/media";
 import { writeSetting } from "@/db/settings";
-import { DAY_MS } from "@/domain/local-time";
+import { APP_LOCK_SETTING } from "@/domain/app-lock";
+import { DAY_MS, MINUTE_MS } from "@/domain/local-time";
 import { MEDIA_BACKUP_SETTING } from "@/domain/media-backup";
 
 /** One item a day from January 8 back to January 5. The first is the cover. */
@@ -50,6 +52,7 @@ const listTileLabels = () =>
     .queryAllByRole("button", { name: /^(Photo|Video|Screenshot),/ })
     .map(({ props }) => props.accessibilityLabel);
 const listImageUris = () => screen.UNSAFE_queryAllByType(Image).map(({ props }) => props.source.uri);
+const queryPlayer = () => screen.queryByTestId("video-player", { includeHiddenElements: true });
 
 describe("the grid", () => {
   it("lists the newest first and loads thumbnails only", async () => {
@@ -117,7 +120,34 @@ describe("the viewer", () => {
     expect(screen.getByTestId("video-player")).toHaveProp("uri", expect.stringMatching(/original\.mp4$/));
     await pressButton("Next");
 
-    expect(screen.queryByTestId("video-player", { includeHiddenElements: true })).toBeNull();
+    expect(queryPlayer()).toBeNull();
+  });
+
+  it("releases the player under the app lock", async () => {
+    const { database, services } = await openGrid();
+    await runExternalEvent(() =>
+      database.runTransaction((transaction) =>
+        writeSetting(transaction, APP_LOCK_SETTING, { isEnabled: true, timeoutMs: 0 }),
+      ),
+    );
+    await pressButton("Video, Jan 7");
+    expect(queryPlayer()).not.toBeNull();
+
+    await runExternalEvent(() => services.appStatus.setValue("background"));
+
+    expect(queryPlayer()).toBeNull();
+  });
+
+  it("releases the player under a Rescue Call", async () => {
+    const { device, database, profileId } = await createJournal();
+    await addScheduledCall(database);
+    await renderApp(device, `/profiles/${profileId}/media`);
+    await pressButton("Video, Jan 7");
+    expect(queryPlayer()).not.toBeNull();
+
+    await advanceTime(MINUTE_MS);
+
+    expect(queryPlayer()).toBeNull();
   });
 
   it("shows the next item after a deletion", async () => {

@@ -19,7 +19,8 @@ export function useMediaDeletion(): (items: MediaItem[], onDeleted?: () => void)
       message: `This removes ${items.length === 1 ? "it" : "them"} from your journal. Your photo library isn't affected.`,
       confirmLabel: "Delete",
       isDestructive: true,
-      colorScheme: scheme,
+      // The viewer and the Vault are dark in both themes.
+      colorScheme: scheme === "dark" ? scheme : undefined,
     });
     if (!isConfirmed) return;
 

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -10,11 +10,13 @@ import { IconButton } from "@/components/IconButton";
 import { ScreenContainer } from "@/components/ScreenContainer";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Sheet } from "@/components/Sheet";
-import { useScreenPadding } from "@/components/use-screen-padding";
 import { useKeyRing } from "@/crypto/use-key-ring";
 import type { VaultContents, VaultProfile } from "@/db/vault";
 import { formatCount } from "@/domain/text-format";
+import { GridFilter } from "@/features/media/GridFilter";
 import { MediaGrid } from "@/features/media/MediaGrid";
+import { getCropPosition } from "@/features/media/MediaTile";
+import { SelectionHeader } from "@/features/media/SelectionHeader";
 import { useMediaSelection } from "@/features/media/use-media-selection";
 import { SPACING } from "@/theme/layout";
 
@@ -32,7 +34,6 @@ interface VaultBrowserProps {
 
 export function VaultBrowser({ contents, initialProfileId, recoveryCode }: VaultBrowserProps): ReactNode {
   const keyRing = useKeyRing();
-  const padding = useScreenPadding();
   const [profileId, setProfileId] = useState(initialProfileId);
   const [openMediaId, setOpenMediaId] = useState<string | null>(null);
   const [isCodeShown, setIsCodeShown] = useState(false);
@@ -42,12 +43,13 @@ export function VaultBrowser({ contents, initialProfileId, recoveryCode }: Vault
   const items = profile ? contents.items.filter((item) => item.profileId === profile.id) : contents.items;
   const selection = useMediaSelection(items);
   const hasItems = contents.items.length > 0;
+  const profileOptions = [
+    { value: null, label: "Everyone" },
+    ...profiles.map(({ id, name }) => ({ value: id, label: name })),
+  ];
 
   const header = selection.isSelecting ? (
-    <ScreenHeader overline="Vault" title={`${selection.selectedItems.length} selected`}>
-      <IconButton icon="checkmark-done" label="Select all" onPress={selection.selectAllItems} />
-      <IconButton icon="close" label="Cancel selection" onPress={selection.stopSelecting} />
-    </ScreenHeader>
+    <SelectionHeader overline="Vault" selection={selection} />
   ) : (
     <ScreenHeader
       navigation="back"
@@ -73,31 +75,20 @@ export function VaultBrowser({ contents, initialProfileId, recoveryCode }: Vault
           }
         >
           {hasItems && (
-            <ScrollView
-              horizontal
-              role="radiogroup"
-              aria-label="Profile"
-              showsHorizontalScrollIndicator={false}
-              style={{ flexGrow: 0 }}
-              contentContainerStyle={{ gap: 7, paddingHorizontal: padding.horizontal }}
-            >
-              <Chip role="radio" label="Everyone" isSelected={!profile} onPress={() => setProfileId(null)} />
-              {profiles.map(({ id, name }) => (
-                <Chip
-                  key={id}
-                  role="radio"
-                  label={name}
-                  isSelected={id === profileId}
-                  onPress={() => setProfileId(id)}
-                />
-              ))}
-            </ScrollView>
+            <GridFilter
+              label="Profile"
+              options={profileOptions}
+              value={profile?.id ?? null}
+              onChange={setProfileId}
+            />
           )}
           <MediaGrid
             key={profile?.id}
             items={items}
             selection={selection}
-            renderThumbnail={(item) => <VaultThumbnail keyRing={keyRing} item={item} />}
+            renderThumbnail={(item) => (
+              <VaultThumbnail keyRing={keyRing} item={item} contentPosition={getCropPosition(item)} />
+            )}
             onOpenItem={({ id }) => setOpenMediaId(id)}
             emptyState={<EmptyVault profile={profile} />}
           />

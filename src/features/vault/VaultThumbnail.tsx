@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,15 +7,14 @@ import type { StoredMedia } from "@/db/media";
 
 import { useDecryptedFile } from "./use-decrypted-file";
 
-interface VaultThumbnailProps {
+interface VaultThumbnailProps extends Pick<ImageProps, "contentFit" | "contentPosition"> {
   /** Shared between thumbnails, so that the keychain is read once. */
   keyRing: KeyRing;
   item: StoredMedia;
-  contentFit?: ImageContentFit;
 }
 
 /** A decorative image that fills its parent. */
-export function VaultThumbnail({ keyRing, item, contentFit }: VaultThumbnailProps): ReactNode {
+export function VaultThumbnail({ keyRing, item, ...imageProps }: VaultThumbnailProps): ReactNode {
   const file = useDecryptedFile(keyRing, item, "thumbnail");
   if (file.status !== "ready") return null;
   return (
@@ -23,7 +22,7 @@ export function VaultThumbnail({ keyRing, item, contentFit }: VaultThumbnailProp
       aria-hidden
       alt=""
       source={{ uri: file.uri }}
-      contentFit={contentFit}
+      {...imageProps}
       cachePolicy="none"
       draggable={false}
       style={StyleSheet.absoluteFill}
