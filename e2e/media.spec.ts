@@ -79,6 +79,22 @@ test("a slow drag past the middle turns exactly one page", async ({ app, page })
   await expect(page.getByText("· 2 of 4")).toBeVisible();
 });
 
+test("the viewer stays on a photo that becomes the cover and moves to the front", async ({ app, page }) => {
+  await openViewer(app);
+  await app.tapButton("Next");
+  await app.tapButton("Next");
+  const getCenterPhotoLabel = () =>
+    page.evaluate(() => document.elementFromPoint(195, 420)?.getAttribute("alt"));
+  await expect(page.getByText("· 3 of 4")).toBeVisible();
+  await expect.poll(getCenterPhotoLabel).toMatch(/^Photo,/);
+  const photoLabel = await getCenterPhotoLabel();
+
+  await app.tapButton("Set as cover");
+
+  await expect(page.getByText("· 1 of 4")).toBeVisible();
+  await expect.poll(getCenterPhotoLabel).toBe(photoLabel);
+});
+
 test("a pinch zooms, and a drag then pans instead of turning the page", async ({ app, page }) => {
   await openViewer(app);
 

@@ -43,7 +43,7 @@ it("saves the photo that the user keeps, and no earlier take", async () => {
 });
 
 it("records a silent video when the microphone is denied", async () => {
-  const { services, listTypes } = await openCamera({ microphone: false });
+  const { listTypes } = await openCamera({ microphone: false });
 
   await pressElement("radio", "Video");
   await pressButton("Start recording");
