@@ -14,9 +14,11 @@ import {
   advanceTime,
   createTestDevice,
   fillField,
+  PHONE_WINDOW,
   pressButton,
   pressElement,
   renderApp,
+  resizeWindow,
   runExternalEvent,
   TABLET_WINDOW,
 } from "../render-app";
@@ -168,6 +170,18 @@ it("says to try later at a rate limit, and retries on request", async () => {
   await pressButton("Try again");
 
   expect(await screen.findByText("Make fresh pasta together")).toBeOnTheScreen();
+});
+
+it("keeps a reply when the profile's layout changes", async () => {
+  const { provider, openProfile } = await createDevice();
+  await openProfile();
+  await pressButton("Date ideas");
+  await pressButton("Send to OpenAI");
+
+  await resizeWindow(PHONE_WINDOW);
+
+  expect(screen.getByText("Make fresh pasta together")).toBeOnTheScreen();
+  expect(provider.requests).toHaveLength(1);
 });
 
 it("aborts the request on Cancel", async () => {

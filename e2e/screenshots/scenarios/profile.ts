@@ -1,6 +1,8 @@
 import type { Scenario } from "../scenario";
 
 const LONGEST_NAME = "Maximiliana Alexandrina Featherstonehaugh-Cholmondeley Smith";
+const OVERLONG_FLAG_TEXT =
+  "Walked me to the last train in the rain, waited until it left, and then texted to ask whether I had made it all the way home";
 
 export const runScenario: Scenario = async (app, captureScreen) => {
   await app.runPreviewAction("Load demo journal");
@@ -14,6 +16,12 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapButton(/Late twice/);
   await captureScreen("flag-editor");
   await app.tapButton("Close");
+  await app.tapButton("Add a flag");
+  await app.fillField("What did you notice?", OVERLONG_FLAG_TEXT);
+  await app.tapButton("Save flag");
+  await captureScreen("flag-too-long");
+  await app.tapButton("Close");
+  await app.tapButton("Discard");
   await app.tapButton("More");
   await captureScreen("menu");
   await app.tapButton(/^Archive/);

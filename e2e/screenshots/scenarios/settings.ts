@@ -9,6 +9,11 @@ export const runScenario: Scenario = async (app, captureScreen) => {
 
   await app.tapButton("Settings");
   await captureScreen("settings");
+  await app.tapButton(/^Appearance/);
+  await captureScreen("appearance");
+  await app.tapButton("Close");
+  await app.findByRole("button", "Licenses and credits").scrollIntoViewIfNeeded();
+  await captureScreen("settings-end");
   await app.tapButton(/^Rating criteria/);
   await captureScreen("criteria");
   await app.tapButton(/^Humor/);
@@ -18,6 +23,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.findByRole("button", "Restore").waitFor();
   await captureScreen("recently-deleted");
   await app.tapButton("Restore");
+  await app.findByRole("heading", "Nothing here").waitFor();
   await captureScreen("recently-deleted-empty");
 
   await app.openPath("/no-such-screen");

@@ -14,8 +14,6 @@ import { navigateBack } from "@/components/navigate-back";
 import { ScreenContainer } from "@/components/ScreenContainer";
 import { type Option, SegmentedControl } from "@/components/SegmentedControl";
 import { useScreenPadding } from "@/components/use-screen-padding";
-import { AstroCompatibilityButton } from "@/features/ai/AstroCompatibilityButton";
-import { DateIdeasButton } from "@/features/ai/DateIdeasButton";
 import { ProfileDatesSection } from "@/features/dates/ProfileDatesSection";
 import { ProfileMediaSection } from "@/features/media/ProfileMediaSection";
 import { ProfilePhotoHeader } from "@/features/media/ProfilePhotoHeader";
@@ -48,6 +46,8 @@ export function OneColumnProfile({
   ratingsSection,
   flagsSection,
   detailsSection,
+  astroButton,
+  dateIdeasButton,
   section,
   onChangeSection,
 }: OneColumnProfileProps): ReactNode {
@@ -88,13 +88,13 @@ export function OneColumnProfile({
               {flagsSection}
               <NotesSection profile={profile} />
               {detailsSection}
-              <AstroCompatibilityButton profile={profile} />
+              {astroButton}
             </>
           )}
           {section === "dates" && (
             <>
               <ProfileDatesSection profileId={profile.id} maxRowCount={10} />
-              <DateIdeasButton profileId={profile.id} />
+              {dateIdeasButton}
             </>
           )}
           {section === "reminders" && <ProfileRemindersSection profileId={profile.id} />}

@@ -6,6 +6,10 @@ import { MenuSheet } from "@/components/MenuSheet";
 import { MissingRecordScreen } from "@/components/MissingRecordScreen";
 import type { ProfileOverview } from "@/db/profile-overview";
 import type { Flag } from "@/domain/flag";
+import { AstroCompatibilityButton } from "@/features/ai/AstroCompatibilityButton";
+import { AstroSheet } from "@/features/ai/AstroSheet";
+import { DateIdeasButton } from "@/features/ai/DateIdeasButton";
+import { DateIdeasSheet } from "@/features/ai/DateIdeasSheet";
 import { MapSheet } from "@/features/places/MapSheet";
 import { FlagSheet } from "@/features/ratings/FlagSheet";
 import { FlagsSection } from "@/features/ratings/FlagsSection";
@@ -20,7 +24,7 @@ import type { ProfileLayoutProps } from "./profile-layout-props";
 import { TwoColumnProfile } from "./TwoColumnProfile";
 import { useProfileMenuItems } from "./use-profile-menu-items";
 
-type OpenSheet = { type: "menu" | "scores" | "map" } | { type: "flag"; flag?: Flag };
+type OpenSheet = { type: "menu" | "scores" | "map" | "astro" | "date-ideas" } | { type: "flag"; flag?: Flag };
 
 export function ProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -56,6 +60,8 @@ function LoadedProfile({ overview }: { overview: ProfileOverview }): ReactNode {
       />
     ),
     detailsSection: <DetailsSection profile={profile} onShowMap={() => setOpenSheet({ type: "map" })} />,
+    astroButton: <AstroCompatibilityButton onPress={() => setOpenSheet({ type: "astro" })} />,
+    dateIdeasButton: <DateIdeasButton onPress={() => setOpenSheet({ type: "date-ideas" })} />,
   };
 
   return (
@@ -79,6 +85,8 @@ function LoadedProfile({ overview }: { overview: ProfileOverview }): ReactNode {
           onClose={closeSheet}
         />
       )}
+      {openSheet?.type === "astro" && <AstroSheet profile={profile} onClose={closeSheet} />}
+      {openSheet?.type === "date-ideas" && <DateIdeasSheet profileId={profile.id} onClose={closeSheet} />}
     </>
   );
 }

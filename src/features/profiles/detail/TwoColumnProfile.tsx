@@ -4,8 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { ScreenContainer } from "@/components/ScreenContainer";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { AstroCompatibilityButton } from "@/features/ai/AstroCompatibilityButton";
-import { DateIdeasButton } from "@/features/ai/DateIdeasButton";
 import { ProfileDatesSection } from "@/features/dates/ProfileDatesSection";
 import { ProfileMediaSection } from "@/features/media/ProfileMediaSection";
 import { ProfilePhotoHeader } from "@/features/media/ProfilePhotoHeader";
@@ -23,6 +21,8 @@ export function TwoColumnProfile({
   ratingsSection,
   flagsSection,
   detailsSection,
+  astroButton,
+  dateIdeasButton,
 }: ProfileLayoutProps): ReactNode {
   const { profile } = overview;
   return (
@@ -43,7 +43,7 @@ export function TwoColumnProfile({
             <ProfileSummary overview={overview} />
           </Card>
           {detailsSection}
-          <AstroCompatibilityButton profile={profile} />
+          {astroButton}
         </View>
         <View style={styles.journalColumn}>
           <View style={styles.sectionPair}>
@@ -53,7 +53,7 @@ export function TwoColumnProfile({
           <ProfileDatesSection profileId={profile.id} maxRowCount={3} />
           <NotesSection profile={profile} />
           <ProfileRemindersSection profileId={profile.id} />
-          <DateIdeasButton profileId={profile.id} />
+          {dateIdeasButton}
         </View>
       </View>
     </ScreenContainer>

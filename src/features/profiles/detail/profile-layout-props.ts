@@ -9,4 +9,6 @@ export interface ProfileLayoutProps {
   ratingsSection: ReactNode;
   flagsSection: ReactNode;
   detailsSection: ReactNode;
+  astroButton: ReactNode;
+  dateIdeasButton: ReactNode;
 }

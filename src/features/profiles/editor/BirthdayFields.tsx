@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Controller, useFormState, useWatch } from "react-hook-form";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -12,6 +12,7 @@ import type { BirthdayInput } from "@/domain/birthday-form";
 import { formatMonth } from "@/domain/date-format";
 import { formatZodiacSign, getZodiacSign, ZODIAC_SIGNS } from "@/domain/zodiac";
 import { SPACING } from "@/theme/layout";
+import { MAX_FONT_SCALE } from "@/theme/typography";
 
 import type { ProfileFormControl } from "./profile-form-control";
 
@@ -34,13 +35,21 @@ function getHint({ month, day: dayText }: BirthdayInput): string {
     : "The year is optional.";
 }
 
+/** Each basis is the field's padding plus the width of its longest text. */
+function getFieldStyles(fontScale: number): Record<"select" | "day" | "number", ViewStyle> {
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
+  return {
+    select: { flexGrow: 3, flexBasis: 54 + 82 * textScale },
+    day: { flexGrow: 1, flexBasis: 40 + 20 * textScale },
+    number: { flexGrow: 1, flexBasis: 40 + 40 * textScale },
+  };
+}
+
 export function BirthdayFields({ control }: { control: ProfileFormControl }): ReactNode {
   const birthday = useWatch({ control, name: "birthday" });
   const errors = useFormState({ control, name: "birthday" }).errors.birthday;
   const numberFieldProps = { control, keyboardType: "number-pad", isErrorMessageHidden: true } as const;
-  const { fontScale } = useWindowDimensions();
-  const dayStyle = { flexGrow: 1, flexBasis: 40 + 20 * fontScale };
-  const yearAndAgeStyle = { flexGrow: 1, flexBasis: 40 + 40 * fontScale };
+  const fieldStyles = getFieldStyles(useWindowDimensions().fontScale);
 
   return (
     <Card title="Birthday">
@@ -55,12 +64,12 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
               options={MONTH_OPTIONS}
               value={field.value}
               onChange={field.onChange}
-              style={styles.selectField}
+              style={fieldStyles.select}
             />
           )}
         />
-        <FormTextField {...numberFieldProps} name="birthday.day" label="Day" style={dayStyle} />
-        <FormTextField {...numberFieldProps} name="birthday.year" label="Year" style={yearAndAgeStyle} />
+        <FormTextField {...numberFieldProps} name="birthday.day" label="Day" style={fieldStyles.day} />
+        <FormTextField {...numberFieldProps} name="birthday.year" label="Year" style={fieldStyles.number} />
       </View>
       <FieldError message={errors?.day?.message ?? errors?.year?.message} />
       <AppText variant="caption">{getHint(birthday)}</AppText>
@@ -77,12 +86,12 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
                     options={ZODIAC_OPTIONS}
                     value={field.value}
                     onChange={field.onChange}
-                    style={styles.selectField}
+                    style={fieldStyles.select}
                   />
                 )}
               />
             )}
-            <FormTextField {...numberFieldProps} name="birthday.age" label="Age" style={yearAndAgeStyle} />
+            <FormTextField {...numberFieldProps} name="birthday.age" label="Age" style={fieldStyles.number} />
           </View>
           <FieldError message={errors?.age?.message} />
         </>
@@ -93,5 +102,4 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  selectField: { flexGrow: 3, minWidth: 136 },
 });
