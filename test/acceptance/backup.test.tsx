@@ -108,7 +108,7 @@ describe("Export", () => {
 it("deletes at launch the archives that a terminated app left behind", async () => {
   const device = await createTestDevice();
   const { fileStore } = device.services;
-  for (const path of ["export/a.zip", "restore/b.zip", "shared-exports/1/c.zip"]) {
+  for (const path of ["export/a.zip", "restore/b.zip", "shared-files/1/c.zip"]) {
     await fileStore.writeFile(fileStore.getCacheUri(path), Uint8Array.of(1));
   }
 

@@ -24,7 +24,7 @@ it("leaves the rows, files and keychain of a new installation", async () => {
   await database.runTransaction((transaction) => updateCallChoices(transaction, { callerName: "Landlord" }));
   for (const uri of [
     fileStore.getDocumentUri("rescue-call/message.m4a"),
-    fileStore.getCacheUri("shared-exports/1/Fondly.zip"),
+    fileStore.getCacheUri("shared-files/1/Fondly.zip"),
     fileStore.getCacheUri("recording.m4a"),
   ]) {
     await fileStore.writeFile(uri, Uint8Array.of(1));

@@ -1,13 +1,12 @@
 import type { Database } from "@/db/database";
 import { getDeviceDay } from "@/domain/local-time";
 import type { Services } from "@/services/services";
+import { deleteSharedFiles, shareTemporaryFile } from "@/services/shared-files";
 
-import { EXPORT_DIRECTORY, scheduleDirectoryDeletion, SHARED_EXPORT_DIRECTORY } from "../archive-files";
+import { EXPORT_DIRECTORY } from "../archive-files";
 import { getUsableByteCount, sumByteCounts } from "../free-storage";
 import { assertNotAborted, type TaskOptions } from "../task-progress";
 import { type ExportResult, type PartSelection, writeArchive } from "./write-archive";
-
-const ZIP_FILE_TYPE = { mimeType: "application/zip", uniformTypeId: "public.zip-archive" };
 
 export interface SharedArchive extends PartSelection, ExportResult {
   fileName: string;
@@ -26,13 +25,10 @@ export async function shareArchive(
   selection: PartSelection,
   options: TaskOptions = {},
 ): Promise<SharedArchive> {
-  const { fileStore, sharing, clock } = services;
-  // An earlier archive that is still retained gives up its storage only when this one needs it.
-  if (
-    sumByteCounts(selection.plan.parts[selection.partIndex] ?? []) > (await getUsableByteCount(fileStore))
-  ) {
-    await fileStore.deleteDirectory(fileStore.getCacheUri(SHARED_EXPORT_DIRECTORY));
-  }
+  const { fileStore } = services;
+  const requiredByteCount = sumByteCounts(selection.plan.parts[selection.partIndex] ?? []);
+  // An earlier archive is deleted before its retention time only when this one needs its storage.
+  if (requiredByteCount > (await getUsableByteCount(fileStore))) await deleteSharedFiles(services);
 
   const fileName = formatFileName(selection);
   const targetUri = fileStore.getCacheUri(`${EXPORT_DIRECTORY}/${fileName}`);
@@ -42,12 +38,12 @@ export async function shareArchive(
     options.onProgress?.(1);
     const byteCount = (await fileStore.getByteCount(targetUri)) ?? 0;
 
-    const sharedDirectory = `${SHARED_EXPORT_DIRECTORY}/${clock.now()}`;
-    const sharedUri = fileStore.getCacheUri(`${sharedDirectory}/${fileName}`);
-    await fileStore.moveFile(targetUri, sharedUri);
-    await sharing
-      .shareFile(sharedUri, ZIP_FILE_TYPE)
-      .finally(() => scheduleDirectoryDeletion(services, sharedDirectory, services.sharedFileRetentionMs));
+    await shareTemporaryFile(services, {
+      fileName,
+      mimeType: "application/zip",
+      uniformTypeId: "public.zip-archive",
+      writeFile: (sharedUri) => fileStore.moveFile(targetUri, sharedUri),
+    });
     return { ...selection, ...result, fileName, byteCount };
   } finally {
     await fileStore.deleteFile(targetUri);
