@@ -14,6 +14,8 @@ import { TAB_BAR_HEIGHT, useScreenPadding } from "./use-screen-padding";
 interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
+  /** "top" is for a screen whose buttons lie where the toast would be. */
+  placement?: "top" | "bottom";
 }
 
 const MESSAGE_DURATION_MS = 4000;
@@ -24,7 +26,7 @@ const useToastStore = create<{ toast: Toast | null; hiddenToast: Toast | null }>
   hiddenToast: null,
 }));
 
-/** Shows a short message above the tab bar, replacing the previous one. It outlives the calling screen. */
+/** Shows a short message, replacing the previous one. It outlives the calling screen. */
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
 }
@@ -44,7 +46,7 @@ export function useHideEarlierToast(): void {
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
-  const { bottomInset } = useScreenPadding();
+  const { top, bottomInset } = useScreenPadding();
   const { toast, hiddenToast } = useToastStore();
 
   useEffect(() => hideToast, []);
@@ -56,11 +58,13 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast || toast === hiddenToast) return null;
-  const { message, action } = toast;
+  const { message, action, placement = "bottom" } = toast;
+  const isAtBottom = placement === "bottom";
   return (
     <KeyboardStickyView
+      enabled={isAtBottom}
       offset={{ opened: bottomInset }}
-      style={[styles.container, { bottom: bottomInset + TAB_BAR_HEIGHT + SPACING.lg }]}
+      style={[styles.container, isAtBottom ? { bottom: bottomInset + TAB_BAR_HEIGHT + SPACING.lg } : { top }]}
     >
       <Animated.View entering={FadeInDown.duration(200)} exiting={FadeOut.duration(150)} style={styles.toast}>
         <AppText role="status" color="buttonText" style={styles.message}>
