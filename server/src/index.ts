@@ -3,19 +3,17 @@ import closeWithGrace from "close-with-grace";
 import { buildApp } from "./app";
 import { loadConfig } from "./config";
 import { createPool } from "./database";
-import { indexWorldTowns } from "./geo/town-index";
-import { migrateDatabase } from "./migrations";
+import { prepareDatabase } from "./prepare-database";
 import { schedulePurge } from "./purge";
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 const config = loadConfig();
 const pool = createPool(config);
-await migrateDatabase(pool);
+await prepareDatabase(pool);
 
 const app = await buildApp({ config, pool });
 pool.on("error", (error) => app.log.error({ err: error }, "idle PostgreSQL connection failed"));
-await indexWorldTowns(pool);
 const stopPurge = schedulePurge(app);
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {

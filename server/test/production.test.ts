@@ -74,3 +74,11 @@ it("changes the epoch with the restore command", async () => {
 
   expect(await client.pullPage()).not.toMatchObject({ epoch });
 });
+
+it("suggests the world's towns on a new database", async () => {
+  const client = await createRegisteredClient(createHttpSender(firstServer.url));
+
+  const { body } = await client.send("GET", "/geo/suggest?q=Lisbon");
+
+  expect(body).toHaveProperty("suggestions.0.name", "Lisbon");
+});

@@ -31,7 +31,7 @@ export function convertTownToPlace(town: Town): IndexedPlace {
   };
 }
 
-async function hasWorldTowns(database: Queryable): Promise<boolean> {
+export async function hasWorldTowns(database: Queryable): Promise<boolean> {
   const { rows } = await database.query(
     "SELECT FROM geo_places WHERE kind = 'town' AND region_id IS NULL LIMIT 1",
   );
