@@ -16,6 +16,9 @@ export const syncRecordSchema = z.object({
 });
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 
+/** In a response, decryption checks `ciphertext`, so that a malformed one affects only its own record. */
+const storedRecordSchema = syncRecordSchema.extend({ ciphertext: z.string().nullable() });
+
 /** Body of `POST /sync/push`. The batch is applied in one transaction. */
 export const pushRequestSchema = z.object({
   records: z
@@ -38,7 +41,7 @@ export const pushResponseSchema = z.object({
   /** Records that the server now holds exactly as sent, including those of a repeated request. */
   acceptedIds: z.array(uuidSchema),
   /** The stored copies of rejected records. Their `updatedAt` is newer than or equal to the pushed one. */
-  winners: z.array(syncRecordSchema),
+  winners: z.array(storedRecordSchema),
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
@@ -55,7 +58,7 @@ export type PullQuery = z.infer<typeof pullQuerySchema>;
 export const pullResponseSchema = z.object({
   /** When it differs from the stored epoch, discard this page, zero the cursor and requeue everything. */
   epoch: uuidSchema,
-  records: z.array(syncRecordSchema),
+  records: z.array(storedRecordSchema),
   wrappedYears: z.array(encryptedWrappedYearSchema),
   cursor: z.int().min(0),
   hasMore: z.boolean(),

@@ -1,25 +1,9 @@
 // The fields that the server can read are the additional data, so it cannot alter them or exchange two ciphertexts.
 import type { EncryptedWrappedYear, SyncRecord } from "@fondly/api-contract";
-// Without a JIT compiler, base64-js is twice as fast as @scure/base, and base64 is the largest cost of a sync.
-import { fromByteArray, toByteArray } from "base64-js";
 
 import type { SavedYear } from "@/db/wrapped-years";
 import type { OutgoingRecord, ReceivedRecord, RecordHeader } from "@/domain/sync-record";
 import type { AesKey } from "@/services/cipher";
-
-const textEncoder = new TextEncoder();
-const textDecoder = new TextDecoder();
-
-async function encryptText(key: AesKey, text: string, additionalData: string): Promise<string> {
-  return fromByteArray(await key.encryptBytes(textEncoder.encode(text), textEncoder.encode(additionalData)));
-}
-
-/** Rejects when authentication fails. */
-async function decryptText(key: AesKey, ciphertext: string, additionalData: string): Promise<string> {
-  return textDecoder.decode(
-    await key.decryptBytes(toByteArray(ciphertext), textEncoder.encode(additionalData)),
-  );
-}
 
 function formatRecordHeader({ id, type, updatedAt, deletedAt }: RecordHeader): string {
   return `fondly/v1/record/${id}/${type}/${updatedAt}/${deletedAt}`;
@@ -29,25 +13,21 @@ function formatYearHeader({ year, savedAt }: Omit<SavedYear, "payload">): string
   return `fondly/v1/wrapped-year/${year}/${savedAt}`;
 }
 
-export async function encryptRecord(
-  key: AesKey,
-  { payload, ...header }: OutgoingRecord,
-): Promise<SyncRecord> {
-  const ciphertext = payload === null ? null : await encryptText(key, payload, formatRecordHeader(header));
-  return { ...header, ciphertext };
+export async function encryptRecord(key: AesKey, record: OutgoingRecord): Promise<SyncRecord> {
+  const { id, type, updatedAt, deletedAt, payload } = record;
+  const ciphertext = payload === null ? null : await key.encryptText(payload, formatRecordHeader(record));
+  return { id, type, updatedAt, deletedAt, ciphertext };
 }
 
 /** A record that fails authentication, or does not hold JSON, is returned with its ciphertext. */
-export async function decryptRecord(
-  key: AesKey,
-  { ciphertext, ...header }: SyncRecord,
-): Promise<ReceivedRecord> {
-  if (ciphertext === null) return { ...header, fields: null };
+export async function decryptRecord(key: AesKey, record: SyncRecord): Promise<ReceivedRecord> {
+  const { id, type, updatedAt, deletedAt, ciphertext } = record;
+  if (ciphertext === null) return { id, type, updatedAt, deletedAt, fields: null };
   try {
-    const payload = await decryptText(key, ciphertext, formatRecordHeader(header));
-    return { ...header, fields: JSON.parse(payload) ?? {} };
+    const payload = await key.decryptText(ciphertext, formatRecordHeader(record));
+    return { id, type, updatedAt, deletedAt, fields: JSON.parse(payload) ?? {} };
   } catch {
-    return { ...header, ciphertext };
+    return { id, type, updatedAt, deletedAt, ciphertext };
   }
 }
 
@@ -55,7 +35,7 @@ export async function encryptYear(
   key: AesKey,
   { payload, ...header }: SavedYear,
 ): Promise<EncryptedWrappedYear> {
-  return { ...header, ciphertext: await encryptText(key, payload, formatYearHeader(header)) };
+  return { ...header, ciphertext: await key.encryptText(payload, formatYearHeader(header)) };
 }
 
 /** Returns null when authentication fails. */
@@ -64,7 +44,7 @@ export async function decryptYear(
   { ciphertext, ...header }: EncryptedWrappedYear,
 ): Promise<SavedYear | null> {
   try {
-    return { ...header, payload: await decryptText(key, ciphertext, formatYearHeader(header)) };
+    return { ...header, payload: await key.decryptText(ciphertext, formatYearHeader(header)) };
   } catch {
     return null;
   }

@@ -1,14 +1,14 @@
 import type { OutgoingRecord, RecordHeader } from "@/domain/sync-record";
+import type { SqlValue } from "@/services/sql-connection";
 
 import type { Reader, Transaction } from "./database";
-import { selectRecords } from "./records";
-import { SYNCED_TABLES, type SyncedTable } from "./synced-tables";
+import { FIELD_SCHEMAS, SYNCED_TABLES, type SyncedTable } from "./synced-tables";
 
 /** In push order: tombstones first, because they free quota, then parents before their children. */
 const RECORD_TABLES = ["tombstones", ...SYNCED_TABLES, "unreadable_records"] as const;
 export type RecordTable = (typeof RECORD_TABLES)[number];
 
-const DIRTY_ROWS_BY_ID_SQL = "WHERE id IN (SELECT value FROM json_each(?)) AND isDirty ORDER BY id";
+const DIRTY_ROWS_BY_ID_SQL = "WHERE id IN (SELECT value FROM json_each(?)) AND isDirty";
 
 /** Returns the table of each dirty record by id, in push order. */
 export async function listDirtyIds(reader: Reader): Promise<Map<string, RecordTable>> {
@@ -24,22 +24,26 @@ export async function listDirtyIds(reader: Reader): Promise<Map<string, RecordTa
   return tablesById;
 }
 
+type DirtyRow = Omit<RecordHeader, "type"> & { unknownFields: string | null } & Record<string, SqlValue>;
+
 async function readDirtyRows(reader: Reader, table: SyncedTable, idsJson: string): Promise<OutgoingRecord[]> {
-  const headers = await reader.selectRows<Omit<RecordHeader, "type"> & { unknownFields: string | null }>(
-    `SELECT id, updatedAt, deletedAt, unknownFields FROM ${table} ${DIRTY_ROWS_BY_ID_SQL}`,
+  const fieldSchemas = Object.entries(FIELD_SCHEMAS[table].shape);
+  const fieldNames = fieldSchemas.map(([name]) => name);
+  const booleanNames = fieldSchemas.filter(([, schema]) => schema.type === "boolean").map(([name]) => name);
+  const rows = await reader.selectRows<DirtyRow>(
+    `SELECT id, updatedAt, deletedAt, unknownFields, ${fieldNames.join(", ")} FROM ${table} ${DIRTY_ROWS_BY_ID_SQL}`,
     [idsJson],
   );
-  const rows = await selectRecords(reader, table, DIRTY_ROWS_BY_ID_SQL, [idsJson]);
-  return headers.map(({ id, updatedAt, deletedAt, unknownFields }, index) => ({
-    id,
-    type: table,
-    updatedAt,
-    deletedAt,
-    payload: JSON.stringify({ ...JSON.parse(unknownFields ?? "{}"), ...rows[index], id: undefined }),
-  }));
+  return rows.map((row) => {
+    const { id, updatedAt, deletedAt, unknownFields } = row;
+    const fields: Record<string, unknown> = unknownFields === null ? {} : JSON.parse(unknownFields);
+    for (const name of fieldNames) fields[name] = row[name];
+    for (const name of booleanNames) fields[name] = row[name] === 1;
+    return { id, type: table, updatedAt, deletedAt, payload: JSON.stringify(fields) };
+  });
 }
 
-/** Returns those of `ids` that are still dirty. `reader` must be a snapshot or a transaction. */
+/** Returns those of `ids` that are still dirty. */
 export function readDirtyRecords(
   reader: Reader,
   table: RecordTable,

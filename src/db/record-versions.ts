@@ -52,6 +52,12 @@ function appendValues(
   }
 }
 
+interface WriteOptions {
+  isDirty: boolean;
+  /** The result of `readLocalVersions`, if the caller has it. An id that it lacks needs no tombstone lookup. */
+  localVersions?: Map<string, LocalVersion>;
+}
+
 /**
  * Inserts or overwrites the rows, whatever their stored `updatedAt`, and removes their tombstones.
  * Device-only columns keep their values.
@@ -60,7 +66,7 @@ export async function writeRecordVersions<Table extends SyncedTable>(
   transaction: Transaction,
   table: Table,
   versions: RecordVersion<Table>[],
-  { isDirty }: { isDirty: boolean },
+  { isDirty, localVersions }: WriteOptions,
 ): Promise<void> {
   const [firstVersion] = versions;
   if (!firstVersion) return;
@@ -89,9 +95,10 @@ export async function writeRecordVersions<Table extends SyncedTable>(
       ...equalBatches.map(listParameters),
     );
   }
+  const replacingVersions = localVersions ? versions.filter(({ id }) => localVersions.has(id)) : versions;
   await transaction.writeRows(
     "tombstones",
     "DELETE FROM tombstones WHERE rowid IN (SELECT tombstones.rowid FROM json_each(?) CROSS JOIN tombstones ON tombstones.id = value)",
-    [JSON.stringify(versions.map(({ id }) => id))],
+    [JSON.stringify(replacingVersions.map(({ id }) => id))],
   );
 }

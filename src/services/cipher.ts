@@ -3,6 +3,10 @@ export interface AesKey {
   encryptBytes(plaintext: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
   /** Rejects when `sealedData` or `additionalData` fails authentication. */
   decryptBytes(sealedData: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
+  /** Encrypts `text` as UTF-8, and returns the sealed data in padded base64. `additionalData` must be ASCII. */
+  encryptText(text: string, additionalData: string): Promise<string>;
+  /** Reverses `encryptText`. Rejects when `sealedBase64` or `additionalData` fails authentication. */
+  decryptText(sealedBase64: string, additionalData: string): Promise<string>;
 }
 
 export interface Cipher {

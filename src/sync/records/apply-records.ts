@@ -46,10 +46,11 @@ async function writeValidRecords<Table extends SyncedTable>(
   transaction: Transaction,
   table: Table,
   records: ReceivedRecord[],
+  localVersions: Map<string, LocalVersion>,
 ): Promise<ReceivedRecord[]> {
   const { versions, unreadableRecords } = parseRecords(table, records);
   await BEFORE_WRITE_HOOKS[table]?.(transaction, versions);
-  await writeRecordVersions(transaction, table, versions, { isDirty: false });
+  await writeRecordVersions(transaction, table, versions, { isDirty: false, localVersions });
   return unreadableRecords;
 }
 
@@ -73,7 +74,7 @@ async function applyRecordsOfType(
 
   await storeTombstones(transaction, type, tombstones);
   const unreadableRecords = table
-    ? await writeValidRecords(transaction, table, contentRecords)
+    ? await writeValidRecords(transaction, table, contentRecords, localVersions)
     : contentRecords;
   const writtenCount = tombstones.length + contentRecords.length - unreadableRecords.length;
   return writtenCount + (await storeUnreadableRecords(transaction, unreadableRecords));

@@ -9,7 +9,10 @@ type Schemas = { [Table in SyncedTable]: z.ZodType<FieldsByTable[Table]> };
 const SCHEMAS: Schemas = FIELD_SCHEMAS;
 const compiledSchemas: Partial<Schemas> = {};
 
-/** A compiled schema parses about three times as fast. Compiling on first use keeps its cost out of the launch. */
+/**
+ * A compiled schema parses about three times as fast. Compiling on first use keeps its cost out of the launch.
+ * It uses `new Function`, which React Native's Hermes build supports. Without that, zod returns the schema unchanged.
+ */
 function getCompiledSchema<Table extends SyncedTable>(table: Table): z.ZodType<FieldsByTable[Table]> {
   return (compiledSchemas[table] ??= z.compile(SCHEMAS[table]));
 }

@@ -5,6 +5,7 @@ import {
   type SyncRecord,
   wrappedYearConflictSchema,
 } from "@fondly/api-contract";
+import { z } from "zod";
 
 import { decryptRecord, decryptYear, encryptRecord, encryptYear } from "@/crypto/record-encryption";
 import type { SyncPosition } from "@/db/sync-state";
@@ -16,6 +17,8 @@ import type { AesKey } from "@/services/cipher";
 
 // A full page is several megabytes, and axios's timeout covers the whole transfer.
 const SYNC_TIMEOUT_MS = 60_000;
+
+const compiledPullResponseSchema = z.compile(pullResponseSchema);
 
 export interface PulledPage {
   epoch: string;
@@ -59,7 +62,7 @@ export function createRemoteJournal(
 
   return {
     async pullPage({ cursor, epoch }) {
-      const { records, wrappedYears, ...page } = pullResponseSchema.parse(
+      const { records, wrappedYears, ...page } = compiledPullResponseSchema.parse(
         await sendRequest({
           method: "GET",
           path: "/sync/pull",
