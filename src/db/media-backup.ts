@@ -56,11 +56,15 @@ export async function readMediaBackupCounts(reader: Reader): Promise<MediaBackup
   const [counts] = await reader.selectRows<MediaBackupCounts>(
     `SELECT count(*) AS totalCount,
        count(*) FILTER (WHERE syncState = 'synced') AS backedUpCount,
-       count(*) FILTER (WHERE syncState <> 'synced' AND localUri IS NOT NULL) AS queuedCount,
-       count(*) FILTER (WHERE syncState = 'failed') AS failedCount
-     FROM media WHERE deletedAt IS NULL`,
+       count(*) FILTER (WHERE isQueued) AS queuedCount,
+       count(*) FILTER (WHERE syncState = 'failed') AS failedCount,
+       count(*) FILTER (WHERE isQueued AND type = 'video') AS queuedVideoCount,
+       total(byteCount) FILTER (WHERE isQueued AND type = 'video') AS queuedVideoByteCount
+     FROM (SELECT *, syncState <> 'synced' AND localUri IS NOT NULL AS isQueued
+           FROM media WHERE deletedAt IS NULL)`,
   );
-  return counts ?? { totalCount: 0, backedUpCount: 0, queuedCount: 0, failedCount: 0 };
+  if (!counts) throw new Error("An aggregate query on media returned no row");
+  return counts;
 }
 
 /**

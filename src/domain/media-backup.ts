@@ -21,6 +21,9 @@ export interface MediaBackupCounts {
   /** Not backed up, with the original on this device. Includes `failedCount`. */
   queuedCount: number;
   failedCount: number;
+  /** The videos in `queuedCount`, and their size. */
+  queuedVideoCount: number;
+  queuedVideoByteCount: number;
 }
 
 export function getRemoteFileKey({ remoteKey }: Pick<Media, "remoteKey">, variant: MediaVariant): string {

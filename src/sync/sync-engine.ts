@@ -137,6 +137,7 @@ export function createSyncEngine(services: SyncServices, database: Database): Sy
 
     syncNow: async () => (await findScheduler())?.syncNow() ?? false,
     retryUploads: async () => (await findScheduler())?.retryUploads(),
+    uploadAllMedia: async () => (await findScheduler())?.uploadAllMedia(),
     downloadOriginal: async (mediaId, onProgress) =>
       (await findScheduler())?.downloadOriginal(mediaId, onProgress) ?? "signed-out",
     downloadMissingMedia: async (onProgress, signal) =>

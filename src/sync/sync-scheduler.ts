@@ -1,6 +1,6 @@
 import { createDownloadScheduler, type MediaDownloads } from "./media/download-scheduler";
 import { reencryptFiles } from "./media/reencrypt-files";
-import { startUploadScheduler } from "./media/upload-scheduler";
+import { type MediaUploads, startUploadScheduler } from "./media/upload-scheduler";
 import { createRemoteJournal } from "./records/remote-journal";
 import { retryUnreadableRecords } from "./records/retry-unreadable-records";
 import { syncRecords } from "./records/sync-records";
@@ -10,11 +10,9 @@ import { classifyFailure, IDLE_SYNC_STATUS, type SyncStatus, type UploadStatus }
 import { startSyncTriggers } from "./sync-triggers";
 
 /** No method rejects. */
-export interface SyncScheduler extends MediaDownloads {
+export interface SyncScheduler extends MediaDownloads, MediaUploads {
   /** Resolves to true after a complete pull and push that began after the call. Does not wait for media. */
   syncNow(): Promise<boolean>;
-  /** Uploads the queued and the failed items now, and resolves when the queue is empty or has failed. */
-  retryUploads(): Promise<void>;
 }
 
 interface StatusListeners {
@@ -28,7 +26,7 @@ export function startSyncScheduler(
   { onSyncStatus, onUploadStatus }: StatusListeners,
 ): SyncScheduler {
   const { database, services, signal } = session;
-  const { runUploads, retryUploads } = startUploadScheduler(session, onUploadStatus);
+  const { runUploads, ...uploads } = startUploadScheduler(session, onUploadStatus);
   const { runThumbnailDownloads, ...downloads } = createDownloadScheduler(session);
   const retryTimer = createRetryTimer(() => syncNow(), signal);
   let hasRetriedUnreadableRecords = false;
@@ -71,5 +69,5 @@ export function startSyncScheduler(
 
   startSyncTriggers(session, retryTimer, syncNow);
   void syncNow();
-  return { syncNow, retryUploads, ...downloads };
+  return { syncNow, ...uploads, ...downloads };
 }

@@ -7,7 +7,7 @@ import type { Services } from "@/services/services";
 
 export type SyncServices = Pick<
   Services,
-  "apiClient" | "appStatus" | "cipher" | "createId" | "fileStore" | "isOnline" | "secureStore"
+  "apiClient" | "appStatus" | "cipher" | "createId" | "fileStore" | "isMetered" | "isOnline" | "secureStore"
 >;
 
 /** Everything that sync may use between one sign-in and its end. */

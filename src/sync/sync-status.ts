@@ -29,11 +29,18 @@ export const IDLE_UPLOAD_STATUS: UploadStatus = { phase: "idle", itemFraction: 0
 
 export type DownloadResult = "downloaded" | "not-backed-up" | "signed-out" | "offline" | "failed";
 
+/** The device found that a file does not fit, without sending it. */
+export class QuotaExceededError extends Error {
+  override readonly name = "QuotaExceededError";
+}
+
 // A reverse proxy answers with these while the server behind it is down.
 const UNREACHABLE_STATUSES = [502, 503, 504];
 
 export function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof NetworkError) return "offline";
   if (error instanceof ApiError && UNREACHABLE_STATUSES.includes(error.status)) return "offline";
-  return hasErrorCode(error, "quota_exceeded") ? "quota-exceeded" : "failed";
+  return error instanceof QuotaExceededError || hasErrorCode(error, "quota_exceeded")
+    ? "quota-exceeded"
+    : "failed";
 }

@@ -48,6 +48,8 @@ export function startSyncTriggers(
     }),
     // Going offline also starts a sync, which updates the status without a request.
     services.isOnline.subscribe(() => syncNow()),
+    // Uploads restart after each sync, and include videos only on an unmetered connection.
+    services.isMetered.subscribe(() => syncNow()),
   ];
   signal.addEventListener("abort", () => {
     for (const unsubscribe of unsubscribeFunctions) unsubscribe();

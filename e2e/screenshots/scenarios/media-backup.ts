@@ -45,6 +45,18 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   state.mediaQuotaBytes = mediaQuotaBytes;
   await app.openPath("/settings");
   await captureState(/^(\d+) of \1 backed up/, "complete");
+
+  await app.selectPreviewOption("Network", "cellular");
+  await app.openPath("/");
+  await app.tapButton(/^Maya,/);
+  await app.tapElement("radio", "Media");
+  await app.tapButton("Add photos or videos");
+  await app.tapButton(/^Choose from library/);
+  await page.getByText("Added 3 items").waitFor();
+  await app.openPath("/settings");
+  await captureState(/Waiting for Wi-Fi/, "waiting-for-wi-fi");
+  await app.tapButton(/^Back up now/);
+  await captureState(/^(\d+) of \1 backed up/, "backed-up-now");
   await app.tapElement("switch", "Media backup");
   await captureState(/^Off$/, "off");
 };

@@ -9,6 +9,7 @@ import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import { useSettingMutation, useSettingQuery } from "@/db/hooks/use-setting";
 import { readMediaBackupCounts } from "@/db/media-backup";
 import { MEDIA_BACKUP_SETTING } from "@/domain/media-backup";
+import { useServices } from "@/services/services-context";
 import { useObservable } from "@/services/use-observable";
 import { useSyncEngine } from "@/sync/hooks/sync-engine-context";
 import { useAccountQuery } from "@/sync/hooks/use-account-query";
@@ -22,6 +23,7 @@ export function MediaBackupRow(): ReactNode {
   const router = useRouter();
   const engine = useSyncEngine();
   const uploadStatus = useObservable(engine.uploadStatus);
+  const isMetered = useObservable(useServices().isMetered);
   const { phase: syncPhase } = useSyncStatus();
   const { data: account } = useAccountQuery();
   const { data: isEnabled } = useSettingQuery(MEDIA_BACKUP_SETTING);
@@ -34,8 +36,9 @@ export function MediaBackupRow(): ReactNode {
     return <ListRow {...ROW_PROPS} subtitle={subtitle} onPress={() => router.push("/account")} />;
   }
 
-  const { subtitle, fraction, failure } = summarizeMediaBackup({
+  const { subtitle, fraction, failure, waitingVideos } = summarizeMediaBackup({
     isEnabled,
+    isMetered,
     counts,
     syncPhase,
     uploadStatus,
@@ -53,6 +56,15 @@ export function MediaBackupRow(): ReactNode {
           subtitle={failure}
           trailing={null}
           onPress={() => void engine.retryUploads()}
+        />
+      )}
+      {waitingVideos !== undefined && (
+        <ListRow
+          icon="cellular-outline"
+          title="Back up now"
+          subtitle={waitingVideos}
+          trailing={null}
+          onPress={() => void engine.uploadAllMedia()}
         />
       )}
     </>

@@ -8,15 +8,24 @@ it.each([
   [{ phase: "syncing" }, { subtitle: "1 of 4 backed up", fraction: 0.375 }],
   [{ syncPhase: "offline", failedCount: 1 }, { subtitle: "1 of 4 backed up · Paused" }],
   [{ failedCount: 3 }, { subtitle: "1 of 4 backed up", failure: "3 items didn't upload" }],
+  [{ isMetered: true }, { subtitle: "1 of 4 backed up" }],
+  [
+    { isMetered: true, queuedVideoCount: 2, queuedVideoByteCount: 310e6 },
+    { subtitle: "1 of 4 backed up · Waiting for Wi-Fi", waitingVideos: "2 videos, using 310 MB of data" },
+  ],
   [
     { phase: "quota-exceeded" },
     { subtitle: "1 of 4 backed up", failure: "Backup storage is full. 3 items didn't fit." },
   ],
 ])(
   "summarizes %j as %j",
-  ({ isEnabled = true, syncPhase = "idle", phase = "idle", ...counts }, expectedSummary) => {
+  (
+    { isEnabled = true, isMetered = false, syncPhase = "idle", phase = "idle", ...counts },
+    expectedSummary,
+  ) => {
     const summary = summarizeMediaBackup({
       isEnabled,
+      isMetered,
       syncPhase,
       uploadStatus: { phase, itemFraction: 0.5 },
       counts: { totalCount: 4, backedUpCount: 1, queuedCount: 3, failedCount: 0, ...counts },

@@ -1,9 +1,11 @@
+import { formatByteCount } from "@/domain/byte-format";
 import type { MediaBackupCounts } from "@/domain/media-backup";
 import { formatCount, joinDetails } from "@/domain/text-format";
 import type { SyncPhase, UploadStatus } from "@/sync/sync-status";
 
 interface MediaBackupState {
   isEnabled: boolean;
+  isMetered: boolean;
   counts: MediaBackupCounts;
   syncPhase: SyncPhase;
   uploadStatus: UploadStatus;
@@ -15,15 +17,18 @@ interface MediaBackupSummary {
   fraction?: number;
   /** Set when the user can retry. */
   failure?: string;
+  /** Set when videos wait for an unmetered connection. */
+  waitingVideos?: string;
 }
 
 export function summarizeMediaBackup({
   isEnabled,
+  isMetered,
   counts,
   syncPhase,
   uploadStatus,
 }: MediaBackupState): MediaBackupSummary {
-  const { totalCount, backedUpCount, queuedCount, failedCount } = counts;
+  const { totalCount, backedUpCount, queuedCount, failedCount, queuedVideoCount } = counts;
   if (!isEnabled)
     return { subtitle: joinDetails(["Off", queuedCount > 0 && `${queuedCount} not backed up`]) };
   if (totalCount === 0) return { subtitle: "No photos or videos yet" };
@@ -42,6 +47,13 @@ export function summarizeMediaBackup({
   }
   if (failedCount > 0 || uploadStatus.phase !== "idle") {
     return { subtitle, failure: `${formatCount(queuedCount, "item")} didn't upload` };
+  }
+  if (isMetered && queuedVideoCount > 0) {
+    const size = formatByteCount(counts.queuedVideoByteCount);
+    return {
+      subtitle: joinDetails([subtitle, "Waiting for Wi-Fi"]),
+      waitingVideos: `${formatCount(queuedVideoCount, "video")}, using ${size} of data`,
+    };
   }
   return { subtitle };
 }

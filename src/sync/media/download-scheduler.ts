@@ -69,15 +69,8 @@ export function createDownloadScheduler(session: SyncSession): DownloadScheduler
       return result.finally(unsubscribe);
     },
     downloadMissingMedia(onProgress, signal) {
-      // React Native has no AbortSignal.any.
-      const controller = new AbortController();
-      const abortDownload = (): void => controller.abort();
-      if (signal?.aborted) abortDownload();
-      signal?.addEventListener("abort", abortDownload);
-      session.signal.addEventListener("abort", abortDownload);
-      return downloadMissingMedia(session, controller.signal, onProgress)
-        .catch(classifyDownloadFailure)
-        .finally(() => session.signal.removeEventListener("abort", abortDownload));
+      const combinedSignal = signal ? AbortSignal.any([signal, session.signal]) : session.signal;
+      return downloadMissingMedia(session, combinedSignal, onProgress).catch(classifyDownloadFailure);
     },
   };
 }

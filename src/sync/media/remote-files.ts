@@ -1,4 +1,4 @@
-import { MAX_LOOKUP_KEY_COUNT, mediaLookupResponseSchema } from "@fondly/api-contract";
+import { accountResponseSchema, MAX_LOOKUP_KEY_COUNT, mediaLookupResponseSchema } from "@fondly/api-contract";
 
 import { type FileKey, unwrapFileKey } from "@/crypto/file-key";
 import { splitIntoBatches } from "@/domain/batches";
@@ -8,7 +8,7 @@ import { MEDIA_VARIANTS, type MediaVariant } from "@/domain/media-paths";
 import { ApiError } from "@/services/api-errors";
 
 import type { SyncSession } from "../sync-session";
-import { classifyFailure } from "../sync-status";
+import { classifyFailure, QuotaExceededError } from "../sync-status";
 
 export type IsFileOnServer = (media: Media, variant: MediaVariant) => boolean;
 
@@ -29,6 +29,18 @@ export async function lookUpRemoteFiles(
     for (const key of mediaLookupResponseSchema.parse(body).storedKeys) storedKeys.add(key);
   }
   return (media, variant) => storedKeys.has(getRemoteFileKey(media, variant));
+}
+
+/** A phone may send a whole body before it reads the server's refusal, and would do so again at each retry. */
+export async function assertFitsQuota({ services, signal }: SyncSession, byteCount: number): Promise<void> {
+  const { mediaBytes, mediaQuotaBytes } = accountResponseSchema.parse(
+    await services.apiClient.sendRequest({ method: "GET", path: "/account", signal }),
+  );
+  if (mediaBytes + byteCount > mediaQuotaBytes) {
+    throw new QuotaExceededError(
+      `byteCount ${byteCount} plus mediaBytes ${mediaBytes} exceeds mediaQuotaBytes ${mediaQuotaBytes}`,
+    );
+  }
 }
 
 /** Uses the key in `media` rather than the row's current one, so that it always belongs to `media.remoteKey`. */

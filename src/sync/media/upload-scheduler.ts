@@ -7,11 +7,17 @@ import type { SyncSession } from "../sync-session";
 import { classifyFailure, IDLE_UPLOAD_STATUS, type UploadStatus } from "../sync-status";
 import { uploadQueuedMedia } from "./upload-media";
 
-interface UploadScheduler {
-  /** Uploads the queued items. Failed items wait for their retry. Never rejects. */
-  runUploads(): Promise<void>;
-  /** Also uploads the failed items. Never rejects. */
+/** Both methods resolve when the queue is empty or has failed, and never reject. */
+export interface MediaUploads {
+  /** Uploads the queued and the failed items. On a metered connection, videos stay queued. */
   retryUploads(): Promise<void>;
+  /** Also uploads the videos on a metered connection. That permission ends with this run. */
+  uploadAllMedia(): Promise<void>;
+}
+
+interface UploadScheduler extends MediaUploads {
+  /** Uploads the queued items. Failed items wait for their retry. */
+  runUploads(): Promise<void>;
 }
 
 export function startUploadScheduler(
@@ -22,6 +28,7 @@ export function startUploadScheduler(
   const retryTimer = createRetryTimer(retryUploads, signal);
   let controller = new AbortController();
   let shouldRequeueFailures = true;
+  let isMeteredUploadAllowed = false;
   // Set by a failure that every upload would share, such as a full quota.
   let isSuspended = false;
 
@@ -35,6 +42,8 @@ export function startUploadScheduler(
     if (isSuspended && !shouldRequeueFailures) return;
     isSuspended = false;
     controller = new AbortController();
+    const canUploadVideos = isMeteredUploadAllowed || !services.isMetered.getValue();
+    isMeteredUploadAllowed = false;
     try {
       if (shouldRequeueFailures) {
         shouldRequeueFailures = false;
@@ -43,6 +52,7 @@ export function startUploadScheduler(
       if (await canUpload()) {
         await uploadQueuedMedia(session, {
           signal: controller.signal,
+          canUploadVideos,
           onProgress: (itemFraction) => onStatus({ phase: "syncing", itemFraction }),
         });
       }
@@ -62,6 +72,11 @@ export function startUploadScheduler(
     return runUploads();
   }
 
+  function uploadAllMedia(): Promise<void> {
+    isMeteredUploadAllowed = true;
+    return retryUploads();
+  }
+
   const abortUpload = (): void => controller.abort();
   const unsubscribeFromChanges = database.subscribeToChanges((changedTables) => {
     if (changedTables.has("settings"))
@@ -71,11 +86,15 @@ export function startUploadScheduler(
     if (isOnline) shouldRequeueFailures = true;
     else abortUpload();
   });
+  const unsubscribeFromMetering = services.isMetered.subscribe((isMetered) => {
+    if (isMetered) abortUpload();
+  });
   signal.addEventListener("abort", () => {
+    unsubscribeFromMetering();
     unsubscribeFromChanges();
     unsubscribeFromNetwork();
     abortUpload();
   });
 
-  return { runUploads, retryUploads };
+  return { runUploads, retryUploads, uploadAllMedia };
 }

@@ -17,6 +17,11 @@ import { writeSetting } from "@/db/settings";
 import { MINUTE_MS } from "@/domain/local-time";
 import { MEDIA_BACKUP_SETTING } from "@/domain/media-backup";
 
+const VIDEO_BYTE_COUNT = 1_000_000;
+
+const createPairWithVideo = () =>
+  createPairWithPhoto(addKeyedMedia, { type: "video", byteCount: VIDEO_BYTE_COUNT });
+
 describe("the backup queue", () => {
   it.each([
     ["an ordinary", addKeyedMedia],
@@ -107,6 +112,16 @@ describe("the backup queue", () => {
     expect(phone.engine.uploadStatus.getValue().phase).toBe("quota-exceeded");
   });
 
+  it("does not send a video that exceeds the quota", async () => {
+    const { phone, server, remoteKey } = await createPairWithVideo();
+    server.state.mediaQuotaBytes = VIDEO_BYTE_COUNT - 1;
+
+    await syncDevices(phone);
+
+    expect(listRequests(phone, `key=${remoteKey}&`)).toEqual([]);
+    expect(phone.engine.uploadStatus.getValue().phase).toBe("quota-exceeded");
+  });
+
   it("skips an item that is deleted while it waits", async () => {
     const { phone, profileId } = await createPairWithPhoto();
     const video = await addKeyedMedia(phone, profileId, { type: "video", byteCount: 9999 });
@@ -126,5 +141,69 @@ describe("the backup queue", () => {
     await syncDevices(phone);
 
     expect(account.mediaFiles.size).toBe(2);
+  });
+});
+
+describe("on a metered connection", () => {
+  async function createMeteredPair() {
+    const pair = await createPairWithVideo();
+    pair.phone.services.isMetered.setValue(true);
+    await syncDevices(pair.phone);
+    return pair;
+  }
+
+  it("uploads a photo", async () => {
+    const { phone } = await createPairWithPhoto();
+    phone.services.isMetered.setValue(true);
+
+    await syncDevices(phone);
+
+    expect(await readMediaBackupCounts(phone.database)).toMatchObject({ backedUpCount: 1 });
+  });
+
+  it("uploads only the thumbnail of a video, also on a retry", async () => {
+    const { phone, account, remoteKey } = await createMeteredPair();
+
+    await phone.engine.retryUploads();
+
+    expect([...account.mediaFiles.keys()]).toEqual([`${remoteKey}-thumbnail`]);
+    expect(await readMediaBackupCounts(phone.database)).toMatchObject({
+      queuedVideoCount: 1,
+      failedCount: 0,
+    });
+  });
+
+  it.each([
+    ["on request", ({ engine }) => engine.uploadAllMedia()],
+    ["once the connection is unmetered", ({ services }) => services.isMetered.setValue(false)],
+  ])("uploads a video %s", async (_description, allowUpload) => {
+    const { phone } = await createMeteredPair();
+
+    await allowUpload(phone);
+    await waitForBackgroundWork();
+
+    expect(await readMediaBackupCounts(phone.database)).toMatchObject({ backedUpCount: 1 });
+  });
+
+  it("keeps a later video queued after a request", async () => {
+    const { phone, profileId } = await createMeteredPair();
+    await phone.engine.uploadAllMedia();
+    await addKeyedMedia(phone, profileId, { type: "video" });
+
+    await syncDevices(phone);
+
+    expect(await readMediaBackupCounts(phone.database)).toMatchObject({ queuedVideoCount: 1 });
+  });
+
+  it("stops a video's upload that began on an unmetered one", async () => {
+    const { phone } = await createPairWithVideo();
+    runBeforeNextResponse(phone, UPLOAD_URL, () => phone.services.isMetered.setValue(true));
+
+    await syncDevices(phone);
+
+    expect(await readMediaBackupCounts(phone.database)).toMatchObject({
+      queuedVideoCount: 1,
+      failedCount: 0,
+    });
   });
 });

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/ConfirmationHost";
 import { ListCard } from "@/components/ListCard";
@@ -65,6 +66,9 @@ export function OverviewStep({ onContinue }: { onContinue(secret: RootSecret): v
           subtitle="Your face, fingerprint or passcode"
         />
       </ListCard>
+      <AppText variant="caption" align="center">
+        Photos back up on any connection, and videos wait for Wi-Fi. You can turn both off in Settings.
+      </AppText>
     </CreateAccountContainer>
   );
 }

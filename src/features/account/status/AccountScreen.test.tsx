@@ -5,6 +5,7 @@ import {
   createPasskeyAccount,
   listProfileNames,
 } from "@test/factories/passkey-account";
+import { addKeyedMedia } from "@test/factories/vault";
 import { createTestDevice, pressButton, renderApp, runExternalEvent } from "@test/render-app";
 import { screen } from "@testing-library/react-native";
 
@@ -47,6 +48,17 @@ it("shows Offline with the waiting changes, and syncs them on reconnect", async 
   await runExternalEvent(() => device.services.isOnline.setValue(true));
 
   expect(await screen.findByText("Up to date")).toBeOnTheScreen();
+});
+
+it("uploads a video over cellular data only on Back up now", async () => {
+  const device = await createSignedInDevice();
+  await addKeyedMedia(device, await addProfile(device.database), { type: "video", byteCount: 143e6 });
+  device.services.isMetered.setValue(true);
+  await renderApp(device, "/account");
+
+  await pressButton("Back up now, 1 video, using 143 MB of data");
+
+  expect(await screen.findByText("1 of 1 backed up")).toBeOnTheScreen();
 });
 
 describe("after a 401", () => {
