@@ -23,9 +23,11 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await setReadDelay(app, 1500);
   await app.tapButton("Unlock and export");
   await captureState(/^[1-9]\d?% done/, "progress");
-  await app.tapButton("Cancel");
+  await app.selectPreviewOption("App status", "background");
+  await app.selectPreviewOption("App status", "active");
   await setReadDelay(app, 0);
-  await downloadArchive(app, "Unlock and export");
+  await captureState("Your export is ready", "ready-after-interruption");
+  await downloadArchive(app, "Save or share");
   await captureState("Your journal is exported", "shared");
 
   // The plan sees one missing original, and 100 MB for every other file.

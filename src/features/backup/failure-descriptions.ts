@@ -10,8 +10,8 @@ import {
   MAX_JOURNAL_BYTES,
 } from "./archive-limits";
 import { formatByteCount } from "./byte-format";
+import { ConcurrentChangeError } from "./concurrent-change-error";
 import { InsufficientStorageError } from "./free-storage";
-import { ConcurrentChangeError } from "./restore/restore-archive";
 
 interface FailureDescription {
   title: string;

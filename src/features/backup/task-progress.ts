@@ -12,19 +12,30 @@ export function assertNotAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error("The task's signal was aborted");
 }
 
-/** Returns the function to await after each chunk. */
-export function trackProgress(totalByteCount: number, { signal, onProgress }: TaskOptions): AddProgress {
-  let completedByteCount = 0;
+/** Returns the function that a long loop awaits in each iteration. It rejects once `signal` is aborted. */
+export function createTimeSlicer(signal?: AbortSignal, onSliceEnd?: () => void): () => Promise<void> {
   let sliceStartTime = performance.now();
 
-  return async function addProgress(byteCount) {
-    completedByteCount += byteCount;
+  return async function yieldIfDue() {
     if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
-      onProgress?.(Math.min(1, completedByteCount / Math.max(1, totalByteCount)));
+      onSliceEnd?.();
       // A phone's file calls are synchronous, so only a timer lets rendering and a tap on Cancel run.
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartTime = performance.now();
     }
     assertNotAborted(signal);
+  };
+}
+
+/** Returns the function to await after each chunk. */
+export function trackProgress(totalByteCount: number, { signal, onProgress }: TaskOptions): AddProgress {
+  let completedByteCount = 0;
+  const yieldIfDue = createTimeSlicer(signal, () =>
+    onProgress?.(Math.min(1, completedByteCount / Math.max(1, totalByteCount))),
+  );
+
+  return function addProgress(byteCount) {
+    completedByteCount += byteCount;
+    return yieldIfDue();
   };
 }

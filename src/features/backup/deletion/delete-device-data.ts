@@ -1,7 +1,7 @@
 import type { Database } from "@/db/database";
 import { deleteDeviceSettings } from "@/db/device-settings-deletion";
-import { CALL_FILE_DIRECTORY } from "@/domain/call-choices";
 import { truncateWriteAheadLog } from "@/db/journal-deletion";
+import { CALL_FILE_DIRECTORY } from "@/domain/call-choices";
 import type { FileStore } from "@/services/file-store";
 import type { Services } from "@/services/services";
 import { eraseJournal } from "@/sync/erase-journal";

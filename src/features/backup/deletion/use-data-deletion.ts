@@ -38,14 +38,8 @@ export function useDataDeletion(): AccountActionState & { deleteData(scope: Dele
   const { isPending, error, runAction } = useAccountAction();
 
   async function deleteData(scope: DeletionScope): Promise<void> {
-    if (
-      !(await confirmAction({
-        ...CONFIRMATIONS[scope],
-        confirmLabel: "Delete for good",
-        isDestructive: true,
-      }))
-    )
-      return;
+    const confirmation = { ...CONFIRMATIONS[scope], confirmLabel: "Delete for good", isDestructive: true };
+    if (!(await confirmAction(confirmation))) return;
 
     // The server's copy goes first, because deleting it needs the session.
     await (scope === "account" ? deleteAccount(context) : engine.endSession());

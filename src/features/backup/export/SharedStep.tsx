@@ -29,7 +29,9 @@ export function SharedStep({ header, archive, task, onExportPart }: SharedStepPr
   const hasNextPart = partNumber < plan.parts.length;
 
   return (
+    // The key resets the scroll position, so that a failure is in view.
     <ScreenContainer
+      key={task.error?.message}
       header={header}
       footer={
         <>

@@ -7,7 +7,7 @@ import type { Services } from "@/services/services";
 
 import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES } from "../archive-limits";
 import { assertFreeStorage, getUsableByteCount, sumByteCounts } from "../free-storage";
-import { trackProgress } from "../task-progress";
+import { createTimeSlicer } from "../task-progress";
 import { type SizedItem, splitIntoParts } from "./split-into-parts";
 
 /** Holds the largest item, and keeps a nearly full device from splitting an export into hundreds of parts. */
@@ -68,11 +68,11 @@ export async function planExport(
     readExportContents(reader, includesVault),
   );
   const mediaById = new Map(media.map((item) => [item.id, item]));
-  const addProgress = trackProgress(0, { signal });
+  const yieldIfDue = createTimeSlicer(signal);
 
   const items: ExportItem[] = [];
   for (const record of records) {
-    await addProgress(0);
+    await yieldIfDue();
     const storedMedia = mediaById.get(record.id);
     const files = storedMedia ? await listMediaFiles(fileStore, storedMedia) : [];
     // A restore gives an item new keys. Without its original, that could detach it from the account's only copy.

@@ -13,18 +13,23 @@ export interface SharedArchive extends PartSelection, ExportResult {
   byteCount: number;
 }
 
+interface ShareOptions extends TaskOptions {
+  /** Called once the archive is written. False deletes it unshared. */
+  confirmSharing?(): Promise<boolean>;
+}
+
 function formatFileName({ plan, partIndex }: PartSelection): string {
   const partSuffix = plan.parts.length > 1 ? `-part-${partIndex + 1}-of-${plan.parts.length}` : "";
   return `Fondly-${getDeviceDay(plan.exportedAt)}${partSuffix}.zip`;
 }
 
-/** Writes one part of a plan, hands it to the share sheet, and deletes it once no other app can need it. */
+/** Writes one part of a plan and hands it to the share sheet. Resolves to null when `confirmSharing` refuses. */
 export async function shareArchive(
   database: Database,
   services: Services,
   selection: PartSelection,
-  options: TaskOptions = {},
-): Promise<SharedArchive> {
+  { confirmSharing, ...options }: ShareOptions = {},
+): Promise<SharedArchive | null> {
   const { fileStore } = services;
   const requiredByteCount = sumByteCounts(selection.plan.parts[selection.partIndex] ?? []);
   // An earlier archive is deleted before its retention time only when this one needs its storage.
@@ -36,6 +41,7 @@ export async function shareArchive(
     const result = await writeArchive(database, services, { ...selection, ...options, targetUri });
     assertNotAborted(options.signal);
     options.onProgress?.(1);
+    if (confirmSharing && !(await confirmSharing())) return null;
     const byteCount = (await fileStore.getByteCount(targetUri)) ?? 0;
 
     await shareTemporaryFile(services, {

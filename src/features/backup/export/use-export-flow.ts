@@ -6,10 +6,12 @@ import { formatMediaCount } from "@/features/account/unsynced-text";
 import { useOwnerCheck } from "@/features/vault/use-owner-check";
 import { useServices } from "@/services/services-context";
 
+import { ConcurrentChangeError } from "../concurrent-change-error";
 import type { TaskOptions } from "../task-progress";
 import { type ArchiveTask, useArchiveTask } from "../use-archive-task";
 import { type ExportPlan, planExport } from "./plan-export";
 import { shareArchive, type SharedArchive } from "./share-archive";
+import { useInterruptionTracker } from "./use-interruption-tracker";
 import type { PartSelection } from "./write-archive";
 
 const VAULT_PROMPT = "Export your Vault";
@@ -48,11 +50,40 @@ export function useExportFlow(): ExportFlow {
   const services = useServices();
   const confirmOwner = useOwnerCheck();
   const task = useArchiveTask();
+  const { startTracking, wasInterrupted } = useInterruptionTracker();
   const [sharedArchive, setSharedArchive] = useState<SharedArchive | null>(null);
+
+  async function authorizeExport(includesVault: boolean): Promise<boolean> {
+    if (includesVault && !(await confirmOwner(VAULT_PROMPT))) return false;
+    startTracking();
+    return true;
+  }
+
+  // The share sheet would draw above the app lock and a Rescue Call. This confirmation draws below both.
+  async function confirmSharing({ includesVault }: ExportPlan): Promise<boolean> {
+    if (!wasInterrupted()) return true;
+    const isConfirmed = await confirmAction({
+      title: "Your export is ready",
+      message: "It finished while you were away. Choose where to save it.",
+      confirmLabel: "Save or share",
+      cancelLabel: "Discard",
+    });
+    return isConfirmed && authorizeExport(includesVault);
+  }
 
   async function sharePart(selection: PartSelection, options: Required<TaskOptions>): Promise<void> {
     options.onProgress(0);
-    setSharedArchive(await shareArchive(database, services, selection, options));
+    try {
+      const archive = await shareArchive(database, services, selection, {
+        ...options,
+        confirmSharing: () => confirmSharing(selection.plan),
+      });
+      if (archive) setSharedArchive(archive);
+    } catch (error) {
+      // The plan is out of date, so its remaining parts would fail again.
+      if (error instanceof ConcurrentChangeError) setSharedArchive(null);
+      throw error;
+    }
   }
 
   return {
@@ -60,7 +91,7 @@ export function useExportFlow(): ExportFlow {
     sharedArchive,
     startExport: (includesVault) =>
       task.runTask(async (options) => {
-        if (includesVault && !(await confirmOwner(VAULT_PROMPT))) return;
+        if (!(await authorizeExport(includesVault))) return;
         const plan = await planExport(database, services, { includesVault, signal: options.signal });
         if ((await confirmMissingOriginals(plan)) && (await confirmParts(plan))) {
           await sharePart({ plan, partIndex: 0 }, options);
@@ -68,8 +99,7 @@ export function useExportFlow(): ExportFlow {
       }),
     exportPart: (selection) =>
       task.runTask(async (options) => {
-        if (selection.plan.includesVault && !(await confirmOwner(VAULT_PROMPT))) return;
-        await sharePart(selection, options);
+        if (await authorizeExport(selection.plan.includesVault)) await sharePart(selection, options);
       }),
   };
 }

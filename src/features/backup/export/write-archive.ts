@@ -5,10 +5,11 @@ import { isEncryptedPath } from "@/domain/media-paths";
 import type { Services } from "@/services/services";
 
 import { MAX_JOURNAL_BYTES } from "../archive-limits";
+import { ConcurrentChangeError } from "../concurrent-change-error";
 import { assertFreeStorage, sumByteCounts } from "../free-storage";
 import { JOURNAL_FILE_NAME, serializeJournalFile } from "../journal-file";
 import { type AddProgress, type TaskOptions, trackProgress } from "../task-progress";
-import { readFileChunks } from "../zip/file-chunks";
+import { readFileChunks, splitIntoChunks } from "../zip/file-chunks";
 import { createZipWriter, type ZipWriter } from "../zip/zip-writer";
 import type { ExportFile, ExportPlan } from "./plan-export";
 
@@ -36,6 +37,9 @@ async function* readPlaintext(
   { mediaId, variant, sourcePath }: ExportFile,
 ): AsyncGenerator<Uint8Array> {
   const sourceUri = services.fileStore.getDocumentUri(sourcePath);
+  if ((await services.fileStore.getByteCount(sourceUri)) === null) {
+    throw new ConcurrentChangeError(`sourcePath ${sourcePath} no longer exists`);
+  }
   if (isEncryptedPath(sourcePath)) {
     yield* decryptChunks(services, { sourceUri, fileKey: await keyRing.readFileKey(mediaId), variant });
     return;
@@ -48,15 +52,22 @@ async function* readPlaintext(
   }
 }
 
+async function* trackChunks(
+  { addProgress }: WriteContext,
+  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+): AsyncGenerator<Uint8Array> {
+  for await (const chunk of chunks) {
+    yield chunk;
+    await addProgress(chunk.length);
+  }
+}
+
 /** Returns false for a corrupt file. Its entry ends after the last valid chunk, and the journal does not list it. */
 async function writeMediaFile(context: WriteContext, file: ExportFile): Promise<boolean> {
   let isIntact = true;
   async function* readValidChunks(): AsyncGenerator<Uint8Array> {
     try {
-      for await (const chunk of readPlaintext(context, file)) {
-        yield chunk;
-        await context.addProgress(chunk.length);
-      }
+      yield* trackChunks(context, readPlaintext(context, file));
     } catch (error) {
       if (!(error instanceof CorruptFileError)) throw error;
       isIntact = false;
@@ -90,7 +101,7 @@ async function writeEntries(
   if (journalBytes.length > MAX_JOURNAL_BYTES) {
     throw new RangeError(`byteCount ${journalBytes.length} exceeds MAX_JOURNAL_BYTES (${MAX_JOURNAL_BYTES})`);
   }
-  await context.zip.addEntry(JOURNAL_FILE_NAME, [journalBytes]);
+  await context.zip.addEntry(JOURNAL_FILE_NAME, trackChunks(context, splitIntoChunks(journalBytes)));
   await context.zip.writeCentralDirectory();
   return { corruptItemCount: corruptIds.size };
 }

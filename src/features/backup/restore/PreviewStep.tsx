@@ -43,7 +43,9 @@ export function PreviewStep({
   );
 
   return (
+    // The key resets the scroll position, so that a failure is in view.
     <ScreenContainer
+      key={task.error?.message}
       header={header}
       footer={<Button label="Restore" disabled={task.isPending} onPress={onRestore} />}
     >

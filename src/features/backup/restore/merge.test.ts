@@ -18,7 +18,7 @@ import { selectStoredMedia } from "@/db/media";
 import { deleteRecord, findRecord, insertRecord, updateRecord } from "@/db/records";
 
 import { InsufficientStorageError } from "../free-storage";
-import { ConcurrentChangeError } from "./restore-archive";
+import { ConcurrentChangeError } from "../concurrent-change-error";
 
 function renameProfile({ database }, profileId, name) {
   return database.runTransaction((transaction) => updateRecord(transaction, "profiles", profileId, { name }));

@@ -10,6 +10,7 @@ import {
 } from "../archive-limits";
 import { sumByteCounts } from "../free-storage";
 import { JOURNAL_FILE_NAME, type JournalFile, parseJournalFile } from "../journal-file";
+import { createTimeSlicer } from "../task-progress";
 import { listZipEntries, type ZipEntry } from "../zip/central-directory";
 import { assertEntrySupported, readEntryChunks } from "../zip/entry-reader";
 
@@ -42,10 +43,12 @@ function findJournalEntry(entries: ZipEntry[]): ZipEntry {
 async function readJournal(file: ReadableFile, entry: ZipEntry): Promise<JournalFile> {
   if (entry.byteCount > MAX_JOURNAL_BYTES) throw new ArchiveError("journal-too-large");
   const bytes = new Uint8Array(entry.byteCount);
+  const yieldIfDue = createTimeSlicer();
   let offset = 0;
   for await (const chunk of readEntryChunks(file, entry)) {
     bytes.set(chunk, offset);
     offset += chunk.length;
+    await yieldIfDue();
   }
   return parseJournalFile(bytes);
 }

@@ -8,6 +8,7 @@ import { writeSetting } from "@/db/settings";
 import { IS_ONBOARDED_SETTING } from "@/domain/app-settings";
 import { PATH_COLUMNS } from "@/domain/media-paths";
 
+import { ConcurrentChangeError } from "../concurrent-change-error";
 import { countVaultItems } from "../journal-file";
 import { assertNotAborted, type TaskOptions } from "../task-progress";
 import type { Archive } from "./open-archive";
@@ -19,11 +20,6 @@ import {
   type StagedItem,
   stageMedia,
 } from "./stage-media";
-
-/** A sync added, purged or rekeyed a media row, so its staged files may be incomplete or use the wrong key. */
-export class ConcurrentChangeError extends Error {
-  override name = "ConcurrentChangeError";
-}
 
 /** Returns the item's version with this journal's keys. */
 async function assignMediaKeys(
@@ -85,7 +81,7 @@ export async function restoreArchive(
 
   try {
     await protectMediaFiles(database, async () => {
-      const items = await planStaging(context, database);
+      const items = await planStaging(context, database, options.signal);
       await stageMedia(context, items, options);
       await database.runTransaction(async (transaction) => {
         await commitRestore(context, transaction, items);

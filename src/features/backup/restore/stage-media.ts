@@ -17,7 +17,7 @@ import type { Services } from "@/services/services";
 
 import { RESTORE_DIRECTORY } from "../archive-files";
 import { assertFreeStorage, sumByteCounts } from "../free-storage";
-import { type AddProgress, type TaskOptions, trackProgress } from "../task-progress";
+import { type AddProgress, createTimeSlicer, type TaskOptions, trackProgress } from "../task-progress";
 import type { ZipEntry } from "../zip/central-directory";
 import { readEntryChunks } from "../zip/entry-reader";
 import type { Archive } from "./open-archive";
@@ -60,12 +60,15 @@ async function hasFile(fileStore: FileStore, path: string | null): Promise<boole
 export async function planStaging(
   { services, archive }: RestoreContext,
   reader: Reader,
+  signal: AbortSignal | undefined,
 ): Promise<StagedItem[]> {
   const { cipher, fileStore } = services;
   const mediaById = await readMediaById(reader);
   const items: StagedItem[] = [];
+  const yieldIfDue = createTimeSlicer(signal);
 
   for (const version of archive.journal.records.media) {
+    await yieldIfDue();
     const media = { id: version.id, ...version.fields };
     const storedMedia = mediaById.get(media.id);
     const files: StagedFile[] = [];

@@ -4,10 +4,10 @@ import { useDatabase } from "@/db/hooks/database-context";
 import { useServices } from "@/services/services-context";
 import { useSyncEngine } from "@/sync/hooks/sync-engine-context";
 
+import { ArchiveError } from "../archive-error";
 import { RESTORE_DIRECTORY } from "../archive-files";
 import { assertNotAborted } from "../task-progress";
 import { type ArchiveTask, useArchiveTask } from "../use-archive-task";
-import { ArchiveError } from "../archive-error";
 import { type Archive, openArchive } from "./open-archive";
 import { restoreArchive } from "./restore-archive";
 
