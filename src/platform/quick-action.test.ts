@@ -3,7 +3,7 @@ import { addListener, setItems } from "expo-quick-actions";
 import { createQuickAction } from "./quick-action";
 
 jest.mock("expo-quick-actions", () => ({
-  initial: { id: "rescue-call" },
+  initial: { id: "rescue-call", params: { token: "launch-token" } },
   addListener: jest.fn(),
   setItems: jest.fn(),
 }));
@@ -15,13 +15,13 @@ it("reports the action that launched the app to the first listener only", () => 
   quickAction.onSelect(firstListener);
   quickAction.onSelect(secondListener);
 
-  expect(firstListener).toHaveBeenCalledTimes(1);
+  expect(firstListener.mock.calls).toEqual([["launch-token"]]);
   expect(secondListener).not.toHaveBeenCalled();
 });
 
 it("reports the registered action while the app runs", async () => {
   const quickAction = createQuickAction();
-  await quickAction.register("Standby");
+  await quickAction.register("Standby", "new-token");
   const listener = jest.fn();
   quickAction.onSelect(listener);
   listener.mockClear();
@@ -29,5 +29,5 @@ it("reports the registered action while the app runs", async () => {
   const [[registeredAction]] = jest.mocked(setItems).mock.lastCall;
   jest.mocked(addListener).mock.lastCall[0](registeredAction);
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener.mock.calls).toEqual([["new-token"]]);
 });

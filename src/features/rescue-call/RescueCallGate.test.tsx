@@ -82,6 +82,26 @@ describe("in the foreground", () => {
     expect(message).toMatchObject({ mode: "speaker" });
   });
 
+  it("releases the earpiece while an answered call is in the background", async () => {
+    const { appStatus, audio } = (await receiveCall()).services;
+    await pressButton("Accept");
+
+    await runExternalEvent(() => appStatus.setValue("background"));
+
+    expect(audio.currentSound).toBeNull();
+  });
+
+  it("does not repeat a finished message after backgrounding", async () => {
+    const { appStatus, audio } = (await receiveCall()).services;
+    await pressButton("Accept");
+    await runExternalEvent(audio.finishSound);
+
+    await runExternalEvent(() => appStatus.setValue("background"));
+    await runExternalEvent(() => appStatus.setValue("active"));
+
+    expect(audio.currentSound).toBeNull();
+  });
+
   it.each([
     ["declined", () => pressButton("Decline"), "Call ended"],
     ["hung up", () => pressButton("Accept").then(() => pressButton("End")), "Call ended"],
@@ -159,6 +179,26 @@ describe("the neutral screen", () => {
   });
 });
 
+describe("a launch after the quick action was used", () => {
+  it.each([
+    ["ignores a replay of that selection", "replayFirstSelection", false],
+    ["starts a call for a new selection", "selectAction", true],
+  ])("%s", async (_behavior, launchMethod, isCallExpected) => {
+    const device = await createTestDevice();
+    const { notifier, quickAction } = device.services;
+    await renderApp(device);
+    await runExternalEvent(quickAction.selectAction);
+    holdLockButton();
+    await pressButton("Cancel call");
+    await cleanupAsync();
+
+    quickAction[launchMethod]();
+    await renderApp(device);
+
+    expect(notifier.listPending().length > 0).toBe(isCallExpected);
+  });
+});
+
 describe("with the app lock on", () => {
   function enableAppLock({ database }: TestDevice) {
     return runExternalEvent(() =>
@@ -172,7 +212,7 @@ describe("with the app lock on", () => {
     ["the notification", ({ notifier }) => notifier.tapDelivered(), "Accept"],
     ["the notification's Answer button", ({ notifier }) => notifier.tapDelivered("answer"), "End"],
     ["the notification's Decline button", ({ notifier }) => notifier.tapDelivered("decline"), "Call ended"],
-    ["the quick action", ({ quickAction }) => quickAction.select(), "12:06 PM"],
+    ["the quick action", ({ quickAction }) => quickAction.selectAction(), "12:06 PM"],
     ["the app's icon while the call rings", () => undefined, "Accept"],
   ])(
     "mounts no journal and shows no prompt on a cold start from %s",

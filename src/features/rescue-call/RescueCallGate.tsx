@@ -3,16 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { IsCallScreenShownContext } from "@/components/call-screen-context";
 import { useDatabase } from "@/db/hooks/database-context";
-import { useSettingQuery } from "@/db/hooks/use-setting";
-import { IS_ONBOARDED_SETTING } from "@/domain/app-settings";
 import { useServices } from "@/services/services-context";
 import { useObservable } from "@/services/use-observable";
 import { NEUTRAL_SCREEN_COLORS } from "@/theme/call-theme";
 
 import { createCallController } from "./call-controller";
 import { CallControllerContext } from "./call-controller-context";
-import { QUICK_ACTION_TITLE } from "./quick-action-title";
 import { CallOverlay } from "./screens/CallOverlay";
+import { useIsInBackground } from "./use-is-in-background";
+import { useQuickActionRegistration } from "./use-quick-action-registration";
 
 /** Draws the standby, call and neutral screens above `children`, and hides `children` meanwhile. */
 export function RescueCallGate({ children }: { children: ReactNode }): ReactNode {
@@ -20,8 +19,7 @@ export function RescueCallGate({ children }: { children: ReactNode }): ReactNode
   const database = useDatabase();
   const [controller] = useState(() => createCallController(database, services));
   const call = useObservable(controller.call);
-  const isInBackground = useObservable(services.appStatus) === "background";
-  const isOnboarded = useSettingQuery(IS_ONBOARDED_SETTING).data;
+  const isInBackground = useIsInBackground();
   const isScreenShown = call?.isScreenShown === true;
 
   // A launch into a call mounts nothing of the journal. Once mounted it stays, so that a call loses no open form.
@@ -29,15 +27,7 @@ export function RescueCallGate({ children }: { children: ReactNode }): ReactNode
   if (!isJournalMounted && call !== undefined && !isScreenShown) setIsJournalMounted(true);
 
   useEffect(() => controller.connect(), [controller]);
-
-  useEffect(() => {
-    const { device, quickAction } = services;
-    if (device.isTablet || isOnboarded === undefined) return;
-    // A launcher without shortcuts rejects. The set-up screen offers the same call.
-    void Promise.allSettled([
-      isOnboarded ? quickAction.register(QUICK_ACTION_TITLE) : quickAction.unregister(),
-    ]);
-  }, [isOnboarded, services]);
+  useQuickActionRegistration();
 
   return (
     <CallControllerContext value={controller}>

@@ -2,6 +2,7 @@ import type { Database } from "@/db/database";
 import { readSetting, writeSetting } from "@/db/settings";
 import { CALL_CHOICES_SETTING } from "@/domain/call-choices";
 import { MINUTE_MS } from "@/domain/local-time";
+import { QUICK_ACTION_TOKEN_SETTING } from "@/domain/quick-action";
 import {
   applyCallEvent,
   type CallEvent,
@@ -32,16 +33,12 @@ export interface CallController {
 
 export function createCallController(
   database: Database,
-  {
-    clock,
-    appStatus,
-    notifier,
-    quickAction,
-  }: Pick<Services, "clock" | "appStatus" | "notifier" | "quickAction">,
+  { clock, createId, appStatus, notifier, quickAction }: Services,
 ): CallController {
   const publishedCall = createObservable<RescueCall | null | undefined>(undefined);
   let call: RescueCall | null = null;
   let choices = CALL_CHOICES_SETTING.defaultValue;
+  let quickActionToken = QUICK_ACTION_TOKEN_SETTING.defaultValue;
   let hasUnsavedChange = false;
   let isConnected = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -81,7 +78,19 @@ export function createCallController(
     if (newCall !== call) void saveCall(newCall);
   }
 
+  function startStandbyCall(selectedToken: string): void {
+    if (selectedToken !== quickActionToken) return;
+    void saveCall(createStandbyCall(choices, clock.now()));
+    // After a failed write the registered token stays valid, so the action keeps working.
+    void Promise.allSettled([
+      database.runTransaction((transaction) =>
+        writeSetting(transaction, QUICK_ACTION_TOKEN_SETTING, createId()),
+      ),
+    ]);
+  }
+
   async function loadSettings(): Promise<void> {
+    quickActionToken = await readSetting(database, QUICK_ACTION_TOKEN_SETTING).catch(() => quickActionToken);
     choices = await readSetting(database, CALL_CHOICES_SETTING).catch(() => choices);
     const storedCall = await readSetting(database, RESCUE_CALL_SETTING).catch(() => call);
     if (hasUnsavedChange) return;
@@ -102,7 +111,7 @@ export function createCallController(
       sendEvents("launch");
       unsubscribeFunctions.push(
         notifier.onTap("call", ({ action }) => sendEvents("open", action)),
-        quickAction.onSelect(() => void saveCall(createStandbyCall(choices, clock.now()))),
+        quickAction.onSelect(startStandbyCall),
         appStatus.subscribe(applyElapsedTime),
       );
       isConnected = true;

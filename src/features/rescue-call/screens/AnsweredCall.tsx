@@ -8,6 +8,7 @@ import { useNow } from "@/services/use-now";
 
 import { useCallController } from "../call-controller-context";
 import { getChosenMessage } from "../call-sounds";
+import { useIsInBackground } from "../use-is-in-background";
 import { AndroidAnsweredView } from "./AndroidAnsweredView";
 import type { Toggle } from "./call-view-props";
 import { IosAnsweredView } from "./IosAnsweredView";
@@ -35,9 +36,14 @@ export function AnsweredCall({
   const speaker = useToggle();
   const mute = useToggle();
   const keypad = useToggle();
+  const isInBackground = useIsInBackground();
+  const [hasMessageEnded, setHasMessageEnded] = useState(false);
 
-  useSound(choices.mode === "audio" ? getChosenMessage(choices, fileStore).source : null, {
+  // Android's earpiece mode applies to every app, and only stopping the sound resets it.
+  const isMessagePlaying = choices.mode === "audio" && !hasMessageEnded && !isInBackground;
+  useSound(isMessagePlaying ? getChosenMessage(choices, fileStore).source : null, {
     mode: speaker.isOn ? "speaker" : "earpiece",
+    onEnd: () => setHasMessageEnded(true),
   });
 
   const AnsweredView = VIEWS[handset.callScreenStyle];

@@ -39,8 +39,11 @@ export function CallButton({
       onPress={() => onPress?.()}
       style={styles.button}
     >
-      <View style={!isPlain && [styles.circle, { maxWidth: size, backgroundColor: colors.background }]}>
-        <CallIcon name={icon} size={isPlain ? 25 : size * 0.42} color={colors.icon} />
+      {/* Yoga applies aspectRatio before maxWidth, so both on one view would draw an oval. */}
+      <View style={[styles.circleBounds, { maxWidth: size }]}>
+        <View style={!isPlain && [styles.circle, { backgroundColor: colors.background }]}>
+          <CallIcon name={icon} size={isPlain ? 25 : size * 0.42} color={colors.icon} />
+        </View>
       </View>
       <CallText size={14} numberOfLines={1}>
         {label}
@@ -57,6 +60,7 @@ export function CallButtonRow({ children }: { children: ReactNode }): ReactNode 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.lg },
   button: { width: 88, flexShrink: 1, alignItems: "center", gap: SPACING.sm },
+  circleBounds: { width: "100%", alignItems: "center" },
   circle: {
     width: "100%",
     aspectRatio: 1,

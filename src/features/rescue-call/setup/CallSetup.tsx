@@ -39,6 +39,8 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
   const { callerName, callerPhotoPath, ringtone } = choices;
   const message = getChosenMessage(choices, fileStore);
   const sheetProps = { choices, onClose: () => setOpenSheet(null) };
+  // A preview that ended behind a sheet would reset the audio mode, which on iOS stops a recording.
+  const canPreview = openSheet === null;
 
   function scheduleCall(): void {
     if (exactTime !== null && exactTime <= clock.now()) playHaptic("error");
@@ -64,7 +66,7 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
           icon="musical-notes-outline"
           title={RINGTONE_NAMES[ringtone]}
           subtitle="Ringtone"
-          source={RINGTONE_SOURCES[ringtone]}
+          source={canPreview ? RINGTONE_SOURCES[ringtone] : null}
           onPress={() => setOpenSheet("ringtone")}
         />
       </ListCard>
@@ -93,7 +95,7 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
               formatDuration(message.durationMs),
               !choices.recording && "or record your own",
             ])}
-            source={message.source}
+            source={canPreview ? message.source : null}
             onPress={() => setOpenSheet("message")}
           />
         ) : (

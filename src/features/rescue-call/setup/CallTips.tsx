@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
 import { SectionHeader } from "@/components/SectionHeader";
-
-import { QUICK_ACTION_TITLE } from "../quick-action-title";
+import { QUICK_ACTION_TITLE } from "@/domain/quick-action";
 
 export function CallTips(): ReactNode {
   return (

@@ -41,7 +41,7 @@ export function MessageSheet({ choices, onClose }: ChoiceSheetProps): ReactNode 
             key={id}
             title={title}
             subtitle={formatDuration(durationMs)}
-            // Starting to record must find no preview playing: stopping one later would reset the audio mode.
+            // Stops a preview before the recorder sets its audio mode.
             source={state.status === "starting" ? null : source}
             isSelected={id === choices.message}
             onPress={() => updateChoices({ message: id })}

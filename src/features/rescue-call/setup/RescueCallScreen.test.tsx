@@ -35,7 +35,7 @@ it.each([
   ["three taps from the tab bar", scheduleFromTabBar],
   [
     "the app icon's quick action",
-    ({ services }: TestDevice) => runExternalEvent(services.quickAction.select),
+    ({ services }: TestDevice) => runExternalEvent(services.quickAction.selectAction),
   ],
 ])("schedules the last choices with %s", async (_name, scheduleCall) => {
   const device = await openSetup();
@@ -121,6 +121,25 @@ it("previews one sound at a time", async () => {
   await pressButton(/^Play .*locked out/);
 
   expect(screen.getByRole("button", { name: /^Stop/ })).toHaveAccessibleName(/locked out/);
+});
+
+it("does not resume a preview after backgrounding", async () => {
+  const { appStatus, audio } = (await openSetup()).services;
+  await pressButton(/^Play .*locked out/);
+
+  await runExternalEvent(() => appStatus.setValue("background"));
+  await runExternalEvent(() => appStatus.setValue("active"));
+
+  expect(audio.currentSound).toBeNull();
+});
+
+it("stops a preview when a sheet covers its row", async () => {
+  const { audio } = (await openSetup()).services;
+  await pressButton("Play Marimba");
+
+  await pressButton(/or record your own$/);
+
+  expect(audio.currentSound).toBeNull();
 });
 
 it("keeps only the saved caller photo", async () => {

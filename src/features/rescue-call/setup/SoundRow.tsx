@@ -9,7 +9,10 @@ import type { SoundSource } from "@/services/audio";
 import { MIN_TOUCH_SIZE } from "@/theme/layout";
 import { createThemedStyles } from "@/theme/theme-context";
 
+import { useIsInBackground } from "../use-is-in-background";
+
 interface SoundRowProps extends ListRowProps {
+  /** Null stops the preview. */
   source: SoundSource | null;
 }
 
@@ -17,6 +20,9 @@ interface SoundRowProps extends ListRowProps {
 export function SoundRow({ source, ...rowProps }: SoundRowProps): ReactNode {
   const styles = useStyles();
   const [isPlaying, setIsPlaying] = useState(false);
+  const isInBackground = useIsInBackground();
+  // A preview that is only paused would resume aloud when the phone is next unlocked.
+  if (isPlaying && (source === null || isInBackground)) setIsPlaying(false);
   useSound(isPlaying ? source : null, { mode: "speaker", onEnd: () => setIsPlaying(false) });
 
   return (
