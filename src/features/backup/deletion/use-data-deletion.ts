@@ -51,6 +51,7 @@ export function useDataDeletion(): AccountActionState & { deleteData(scope: Dele
     router.dismissTo("/");
     await database.runTransaction((transaction) => writeSetting(transaction, IS_ONBOARDED_SETTING, false));
     showToast({
+      placement: "top",
       message:
         scope === "device-only" ? "Everything on this device was deleted." : "All your data was deleted.",
     });
