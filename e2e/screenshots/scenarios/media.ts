@@ -33,6 +33,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("viewer-video");
   await app.tapButton("Delete");
   await app.page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await app.page.getByText("· 2 of 6").waitFor();
   await captureScreen("viewer-screenshot");
   await app.tapButton("Close");
   await app.tapElement("radio", "Videos");

@@ -39,7 +39,7 @@ export function MediaActionBar({ actions }: { actions: MediaAction[] }): ReactNo
               weight="medium"
               color={color}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.25}
               style={styles.label}
             >
               {label}

@@ -27,10 +27,12 @@ export function ViewerMessage({ icon, title, message, isAtBottom, children }: Vi
       contentContainerStyle={[styles.page, isAtBottom && { justifyContent: "flex-end" }]}
     >
       <View aria-live="polite" style={styles.card}>
-        <Icon name={icon} size={28} style={styles.icon} />
-        <AppText variant="subheading" role="heading" align="center">
-          {title}
-        </AppText>
+        <View style={styles.heading}>
+          <Icon name={icon} size={22} />
+          <AppText variant="subheading" role="heading" style={{ flexShrink: 1 }}>
+            {title}
+          </AppText>
+        </View>
         {message !== undefined && (
           <AppText color="textSecondary" align="center">
             {message}
@@ -48,9 +50,9 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: 320,
     gap: SPACING.sm,
-    padding: SPACING.screenEdge,
+    padding: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: COLORS.dark.sheetBackground,
   },
-  icon: { alignSelf: "center" },
+  heading: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 import type { MediaItem } from "@/domain/media";
 import { useServices } from "@/services/services-context";
@@ -26,7 +26,7 @@ export function useMediaSelection<Item extends MediaItem>(items: Item[]): MediaS
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) return;
+      if (!isSelecting || Platform.OS !== "android") return;
       const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
         setSelectedIds(null);
         return true;

@@ -34,14 +34,16 @@ export function ScreenshotSummary({
 
   return (
     <Card>
-      <Image
-        accessible
-        accessibilityLabel="Your screenshot"
-        source={{ uri: media.uris.original }}
-        contentPosition="top"
-        cachePolicy="none"
-        style={styles.image}
-      />
+      <View style={styles.imageFrame}>
+        <Image
+          accessible
+          accessibilityLabel="Your screenshot"
+          source={{ uri: media.uris.original }}
+          contentPosition="top"
+          cachePolicy="none"
+          style={styles.image}
+        />
+      </View>
       <View style={styles.row}>
         <View accessible aria-live="polite" style={styles.texts}>
           <AppText variant="subheading">
@@ -62,7 +64,9 @@ export function ScreenshotSummary({
 }
 
 const styles = StyleSheet.create({
-  image: { width: "100%", maxWidth: 360, alignSelf: "center", aspectRatio: 1.7, borderRadius: RADII.field },
+  // Yoga applies aspectRatio before maxWidth, so the two cannot share a view.
+  imageFrame: { width: "100%", maxWidth: 360, alignSelf: "center" },
+  image: { width: "100%", aspectRatio: 1.7, borderRadius: RADII.field },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
 });

@@ -79,7 +79,7 @@ export function CameraCapture({ onCapture, onError }: CameraCaptureProps): React
       setHasMicrophone(isGranted);
       if (!isGranted) {
         showToast({
-          message: "Microphone access is off, so videos will be silent.",
+          message: "Microphone access is off.",
           action: { label: "Settings", onPress: () => void device.openSystemSettings() },
         });
       }
