@@ -25,8 +25,8 @@ function buildCoverSql(column: "id" | "thumbnailUri"): string {
 /** A column for queries on `profiles`: the cover thumbnail's relative path, or null without a visible photo. */
 export const COVER_PATH_SQL = buildCoverSql("thumbnailUri");
 
-const ITEM_COLUMNS = `item.id, item.profileId, item.type, item.width, item.height, item.durationMs,
-  item.capturedAt, item.utcOffsetMinutes, item.localUri, item.thumbnailUri`;
+const ITEM_COLUMNS = `item.id, item.profileId, item.type, item.byteCount, item.width, item.height,
+  item.durationMs, item.capturedAt, item.utcOffsetMinutes, item.localUri, item.thumbnailUri`;
 
 export type StoredMedia = Media & MediaPaths;
 export type Memory = MediaItem & { localDay: LocalDay; profileName: string };

@@ -35,5 +35,13 @@ export interface MediaPaths {
 export type MediaItem = MediaPaths &
   Pick<
     Media,
-    "id" | "profileId" | "type" | "width" | "height" | "durationMs" | "capturedAt" | "utcOffsetMinutes"
+    | "id"
+    | "profileId"
+    | "type"
+    | "byteCount"
+    | "width"
+    | "height"
+    | "durationMs"
+    | "capturedAt"
+    | "utcOffsetMinutes"
   >;

@@ -17,6 +17,11 @@ export const runScenario: Scenario = async (app, captureScreen) => {
 
   // Signing in on an empty device brings thumbnails but no originals.
   await app.runPreviewAction("Load demo journal");
+  await app.tapButton(/^Maya,/);
+  await app.tapElement("radio", "Media");
+  await app.tapButton("Add photos or videos");
+  await app.tapButton(/^Choose from library/);
+  await findText("Added 3 items").waitFor();
   await app.openPath("/account");
   await createAccount(app);
   await findText("Your journal is in sync").waitFor();
@@ -32,10 +37,16 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapButton("Sign in with a passkey");
   await app.tapButton("Open my journal");
   await app.tapButton(/^Maya,/);
-  await app.findByRole("button", "Photo 1 of 4").waitFor();
+  await app.findByRole("button", "Photo 1 of 5").waitFor();
+
+  await app.selectPreviewOption("Network", "cellular");
+  await app.tapElement("radio", "Media");
+  await app.tapButton(/^Video,/);
+  await captureState("Use cellular data?", "cellular");
+  await app.tapButton("Close");
 
   await app.selectPreviewOption("Network", "offline");
-  await app.tapButton("Photo 1 of 4");
+  await app.tapButton("Photo 1 of 5");
   await captureState("You're offline", "offline");
 
   await page.route(DOWNLOAD_URL_PATTERN, (route) => route.fulfill({ status: 500 }));

@@ -55,7 +55,7 @@ export function MediaViewerScreen(): ReactNode {
       return (
         <>
           {thumbnail}
-          {isActive && <MissingOriginal mediaId={item.id} />}
+          {isActive && <MissingOriginal item={item} />}
         </>
       );
     }

@@ -1,8 +1,12 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { ProgressBar } from "@/components/ProgressBar";
+import { formatByteCount } from "@/domain/byte-format";
+import type { MediaItem } from "@/domain/media";
+import { useServices } from "@/services/services-context";
+import { useObservable } from "@/services/use-observable";
 import { useOriginalDownload } from "@/sync/hooks/use-original-download";
 import type { DownloadResult } from "@/sync/sync-status";
 
@@ -17,7 +21,7 @@ const FAILURE_MESSAGES: Record<Exclude<DownloadResult, "downloaded">, ViewerMess
   "not-backed-up": {
     icon: "phone-portrait-outline",
     title: "Not backed up",
-    message: "Open Fondly on the device that added this, with media backup on.",
+    message: "Let media backup finish on the device that added this.",
   },
   "signed-out": {
     icon: "person-circle-outline",
@@ -32,9 +36,30 @@ const FAILURE_MESSAGES: Record<Exclude<DownloadResult, "downloaded">, ViewerMess
 };
 
 /** Downloads an original that this device lacks, for as long as it is mounted in a viewer page. */
-export function MissingOriginal({ mediaId }: { mediaId: string }): ReactNode {
-  const { status, fraction, retryDownload } = useOriginalDownload(mediaId);
+export function MissingOriginal({ item }: { item: MediaItem }): ReactNode {
+  const services = useServices();
+  const isOnline = useObservable(services.isOnline);
+  const isMetered = useObservable(services.isMetered);
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const needsConfirmation = item.type === "video" && isOnline && isMetered && !isConfirmed;
+  const { status, fraction, retryDownload } = useOriginalDownload(item.id, !needsConfirmation);
 
+  if (needsConfirmation) {
+    return (
+      <ViewerMessage
+        isAtBottom
+        icon="cellular-outline"
+        title="Use cellular data?"
+        message="This video isn't on this device yet."
+      >
+        <Button
+          variant="secondary"
+          label={`Download (${formatByteCount(item.byteCount)})`}
+          onPress={() => setIsConfirmed(true)}
+        />
+      </ViewerMessage>
+    );
+  }
   if (status === "downloading" || status === "downloaded") {
     return (
       <ViewerMessage isAtBottom icon="cloud-download-outline" title="Downloading…">

@@ -184,7 +184,7 @@ describe("the viewer", () => {
 });
 
 describe("an original that is not on this device", () => {
-  async function openOnSecondDevice({ isBackedUp, isOnline }) {
+  async function openOnSecondDevice({ isBackedUp, isOnline, isMetered = false }) {
     const { device, database, profileId } = await createJournal();
     await database.runTransaction((transaction) =>
       writeSetting(transaction, MEDIA_BACKUP_SETTING, isBackedUp),
@@ -196,6 +196,7 @@ describe("an original that is not on this device", () => {
     await renderApp(secondDevice, `/profiles/${profileId}/media`);
     await advanceTime(5000);
     await runExternalEvent(() => secondDevice.services.isOnline.setValue(isOnline));
+    await runExternalEvent(() => secondDevice.services.isMetered.setValue(isMetered));
     await pressButton("Video, Jan 7");
     return secondDevice;
   }
@@ -205,6 +206,16 @@ describe("an original that is not on this device", () => {
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
 
     await runExternalEvent(() => services.isOnline.setValue(true));
+
+    expect(await screen.findByTestId("video-player")).toBeOnTheScreen();
+  });
+
+  it("downloads a video over a metered connection only on request", async () => {
+    await openOnSecondDevice({ isBackedUp: true, isOnline: true, isMetered: true });
+    await advanceTime(5000);
+    expect(queryPlayer()).toBeNull();
+
+    await pressButton(/^Download \(/);
 
     expect(await screen.findByTestId("video-player")).toBeOnTheScreen();
   });

@@ -34,7 +34,7 @@ export function VaultViewer({ keyRing, items, profiles, initialId, onClose }: Va
       return (
         <>
           <VaultThumbnail keyRing={keyRing} item={item} contentFit="contain" />
-          {isActive && <MissingOriginal mediaId={item.id} />}
+          {isActive && <MissingOriginal item={item} />}
         </>
       );
     }
