@@ -15,11 +15,11 @@ export async function readStoryDetails(reader: Reader, payload: WrappedPayload):
      WHERE deletedAt IS NULL AND id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify([...topPeople, ...newFaces, ...bestDates].map(({ profileId }) => profileId))],
   );
-  // A place can name a person ("Theo's flat"), so it is hidden once all of its dates are deleted.
+  // A place can name a person ("Theo's flat"), so it is shown only while an undeleted date uses it.
   const places = await reader.selectRows<{ id: string; name: string }>(
     `SELECT id, name FROM places
      WHERE id IN (SELECT value FROM json_each(?))
-       AND (SELECT max(date_entries.deletedAt IS NULL) FROM date_entries WHERE placeId = places.id) IS NOT 0`,
+       AND EXISTS (SELECT 1 FROM date_entries WHERE placeId = places.id AND deletedAt IS NULL)`,
     [JSON.stringify([...topPlaces, ...bestDates].map(({ placeId }) => placeId))],
   );
   const [bestDateRow] = await reader.selectRows<{ notes: string }>(

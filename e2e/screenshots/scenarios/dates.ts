@@ -37,6 +37,8 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureScreen("planned");
   await app.page.getByText(/to your profiles right away/).scrollIntoViewIfNeeded();
   await captureScreen("new-person");
+  await app.tapButton("Save date");
+  await captureScreen("past-reminder");
 
   await app.openPath("/dates/unknown");
   await app.findByRole("button", "Open the calendar").waitFor();

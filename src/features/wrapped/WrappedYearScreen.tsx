@@ -46,9 +46,7 @@ export function WrappedYearScreen(): ReactNode {
   const storyQuery = useDatabaseQuery(
     ["wrapped-story", year, currentYear],
     (reader) => readStory(reader, year, currentYear),
-    {
-      enabled: freezeQuery.isSuccess,
-    },
+    { enabled: freezeQuery.isSuccess },
   );
   const result = freezeQuery.isSuccess ? storyQuery.data : undefined;
 

@@ -1,6 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { type FieldErrors, useController, useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -62,6 +64,9 @@ export function DateForm({ storedDate, defaultValues, requestedStatus }: DateFor
   });
   // A new date's status follows its day until the user chooses one.
   const [isStatusAutomatic, setIsStatusAutomatic] = useState(storedDate === null);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scheduleCardY = useRef(0);
+  const isNewlyDone = statusField.value === "done" && storedDate?.status !== "done";
 
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const enableReminderAlerts = useEnableReminderAlerts();
@@ -93,16 +98,17 @@ export function DateForm({ storedDate, defaultValues, requestedStatus }: DateFor
     }
   }
 
-  // The invalid field can be scrolled out of view.
-  function reportInvalidForm(errors: FieldErrors<DateFormValues>): void {
-    const error =
-      errors.person ?? errors.start ?? errors.place?.name ?? errors.reminderLeadMinutes ?? errors.notes;
+  // react-hook-form focuses an invalid person or notes field, which scrolls it into view. The others take no focus.
+  function revealInvalidField({ person, notes }: FieldErrors<DateFormValues>): void {
     playHaptic("error");
-    showToast({ message: `Not saved yet. ${error?.message ?? ""}` });
+    if (person || notes) return;
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({ y: scheduleCardY.current });
   }
 
   return (
     <ScreenContainer
+      scrollViewRef={scrollViewRef}
       header={
         <DateFormHeader
           person={personField.value}
@@ -115,7 +121,7 @@ export function DateForm({ storedDate, defaultValues, requestedStatus }: DateFor
         <Button
           label="Save date"
           isLoading={mutation.isPending}
-          onPress={handleSubmit(saveDate, reportInvalidForm)}
+          onPress={() => void handleSubmit(saveDate, revealInvalidField)()}
         />
       }
     >
@@ -140,7 +146,14 @@ export function DateForm({ storedDate, defaultValues, requestedStatus }: DateFor
           <ScoreSlider label="Rating" value={ratingField.value} onValueChange={ratingField.onChange} />
         </Card>
       )}
-      <ScheduleCard control={control} storedStart={storedDate?.start} onStartChange={updateAutomaticStatus} />
+      <ScheduleCard
+        control={control}
+        storedStart={storedDate?.start}
+        onStartChange={updateAutomaticStatus}
+        onLayout={({ nativeEvent }) => {
+          scheduleCardY.current = nativeEvent.layout.y;
+        }}
+      />
       <Card title="Notes">
         <FormTextField
           control={control}
@@ -157,7 +170,7 @@ export function DateForm({ storedDate, defaultValues, requestedStatus }: DateFor
       </Card>
       {personField.value && (
         <ProfileUpdatesSection
-          title={statusField.value === "done" ? "While it's fresh" : "On their profile"}
+          title={isNewlyDone ? "While it's fresh" : "On their profile"}
           person={personField.value}
           onProfileCreated={personField.onChange}
         />

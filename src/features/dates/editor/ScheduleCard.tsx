@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -14,7 +14,7 @@ import { SPACING } from "@/theme/layout";
 
 import { ReminderField } from "./ReminderField";
 
-interface ScheduleCardProps {
+interface ScheduleCardProps extends Pick<ViewProps, "onLayout"> {
   control: Control<DateFormValues, unknown, DateDetails>;
   /** Undefined for a new date. */
   storedStart: ZonedTime | undefined;
@@ -22,7 +22,12 @@ interface ScheduleCardProps {
 }
 
 /** The date's day, time, place and reminder. */
-export function ScheduleCard({ control, storedStart, onStartChange }: ScheduleCardProps): ReactNode {
+export function ScheduleCard({
+  control,
+  storedStart,
+  onStartChange,
+  onLayout,
+}: ScheduleCardProps): ReactNode {
   const status = useWatch({ control, name: "status" });
   const start = useController({ control, name: "start", rules: { deps: ["reminderLeadMinutes"] } });
   const place = useController({ control, name: "place" });
@@ -36,7 +41,7 @@ export function ScheduleCard({ control, storedStart, onStartChange }: ScheduleCa
   }
 
   return (
-    <Card title="When and where">
+    <Card title="When and where" onLayout={onLayout}>
       <View style={styles.fields}>
         <DateTimeField
           value={start.field.value}

@@ -10,10 +10,7 @@ export function SummaryPage({ story }: PageProps): ReactNode {
   const texts =
     story.state === "inProgress"
       ? { title: `That's ${story.year},\nso far.`, message: "The rest is yours to write." }
-      : {
-          title: `That was\nyour ${story.year}.`,
-          message: "Here's to what comes next.",
-        };
+      : { title: `That was\nyour ${story.year}.`, message: "Here's to what comes next." };
   return (
     <StoryPage
       headline={

@@ -6,7 +6,7 @@ export interface MedalSlot {
 }
 
 const MAX_COUNT_WITHOUT_CENTER = 5;
-const MAX_COUNT_WITH_ONE_RING = 13;
+const MAX_COUNT_WITH_ONE_RING = 12;
 
 /** Returns the smallest radius at which `count` circles of diameter 1 do not overlap. */
 function getMinRadius(count: number): number {
@@ -22,7 +22,7 @@ function createRing(count: number, radius: number): MedalSlot[] {
 
 /** Splits `count` over the fewest rings that hold it, in proportion to their radii. Ring n holds up to 6n. */
 function distributeOverRings(count: number): number[] {
-  if (count < MAX_COUNT_WITH_ONE_RING) return [count];
+  if (count <= MAX_COUNT_WITH_ONE_RING) return [count];
   const getCapacity = (ringCount: number): number => 3 * ringCount * (ringCount + 1);
   let ringCount = 2;
   // A ring may exceed its capacity by half, which only enlarges the centre.
