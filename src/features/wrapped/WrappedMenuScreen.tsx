@@ -43,7 +43,7 @@ export function WrappedMenuScreen(): ReactNode {
             <Notice
               icon="gift-outline"
               title="No past years yet"
-              message={`Log a date, and ${currentYear} will be waiting here on January 1.`}
+              message={`Your dates from ${currentYear} will be ready to unwrap on January 1.`}
             />
           ) : (
             pastYears.map((pastYear) => <PastYearCard key={pastYear.year} {...pastYear} />)

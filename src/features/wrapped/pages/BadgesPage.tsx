@@ -61,10 +61,7 @@ export function BadgesPage({ story }: PageProps): ReactNode {
       </View>
       <Reveal aria-hidden delayMs={900}>
         <StoryText size={15} weight="medium" color={accent} align="center">
-          {joinDetails([
-            ...names.slice(0, NAMED_BADGE_COUNT),
-            unnamedCount > 0 && `and ${unnamedCount} more`,
-          ])}
+          {joinDetails([...names.slice(0, NAMED_BADGE_COUNT), unnamedCount > 0 && `${unnamedCount} more`])}
         </StoryText>
       </Reveal>
     </StoryPage>
