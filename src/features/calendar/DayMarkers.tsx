@@ -75,7 +75,9 @@ export function MarkerLegend({ days }: { days: DayContents[] }): ReactNode {
       {[...kinds].map((kind) => (
         <View key={kind} style={styles.legendItem}>
           <Marker kind={kind} />
-          <AppText variant="caption">{kind}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+            {kind}
+          </AppText>
         </View>
       ))}
     </View>

@@ -111,7 +111,12 @@ function PeriodTile({ name, shortName = name, dateCount, isSelected, onPress }: 
         {shortName}
       </AppText>
       {dateCount > 0 && (
-        <AppText variant="caption" align="center" color={isSelected ? "buttonText" : "textSecondary"}>
+        <AppText
+          variant="caption"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          color={isSelected ? "buttonText" : "textSecondary"}
+        >
           {countText}
         </AppText>
       )}

@@ -56,7 +56,7 @@ export function DateRow({ date, today, groupedBy }: DateRowProps): ReactNode {
         <AppText
           variant="subheading"
           color={status === "cancelled" ? "textSecondary" : "textPrimary"}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {title}
         </AppText>

@@ -57,7 +57,7 @@ export function NextDateCard({ date, now }: { date: NextDate; now: number }): Re
               ? `Now · since ${formatTime(start, uses24HourClock)}`
               : formatDateStart(start, today, uses24HourClock)}
           </AppText>
-          <AppText variant="heading" numberOfLines={3}>
+          <AppText variant="heading" numberOfLines={4} maxFontSizeMultiplier={1.6}>
             {formatDateTitle(date)}
           </AppText>
           <AppText variant="caption">

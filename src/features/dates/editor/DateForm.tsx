@@ -1,8 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useRef, useState } from "react";
 import { type FieldErrors, useController, useForm } from "react-hook-form";
-import { Keyboard } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { type KeyboardAwareScrollViewRef, KeyboardController } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -99,11 +98,12 @@ export function DateForm({ storedDate, defaultValues, requestedStatus }: DateFor
   }
 
   // react-hook-form focuses an invalid person or notes field, which scrolls it into view. The others take no focus.
-  function revealInvalidField({ person, notes }: FieldErrors<DateFormValues>): void {
+  async function revealInvalidField({ person, notes }: FieldErrors<DateFormValues>): Promise<void> {
     playHaptic("error");
     if (person || notes) return;
-    Keyboard.dismiss();
-    scrollViewRef.current?.scrollTo({ y: scheduleCardY.current });
+    // The scroll view restores its earlier offset while the keyboard closes.
+    await KeyboardController.dismiss();
+    scrollViewRef.current?.scrollTo({ y: scheduleCardY.current - SPACING.xs });
   }
 
   return (

@@ -100,7 +100,7 @@ function PersonRow({ entry }: { entry: RankedPerson }): ReactNode {
       delayMs={450 + rank * 130}
       style={[styles.row, styles.personRow, { paddingVertical: 8 * scale }]}
     >
-      <StoryText size={17} weight="bold" color={accent}>
+      <StoryText size={17} weight="bold" color={accent} maxFontSizeMultiplier={1.4}>
         {rank}
       </StoryText>
       <Avatar person={person} size={42 * scale} />

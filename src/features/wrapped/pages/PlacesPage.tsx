@@ -18,6 +18,7 @@ const { accent, background } = STORY_THEMES.places;
 const PIN_COLUMN_WIDTH = 76;
 const MAX_ONE_LINE_LENGTH = 20;
 const TWO_LINE_ROW_HEIGHT = 68;
+const MAX_ROUTE_FONT_SCALE = 1.3;
 const RING_SIZES = [170, 240, 310];
 
 function describePlaces({ placeCount, topPlaces }: WrappedStory): string {
@@ -94,7 +95,8 @@ function PlaceRoute({ places }: { places: PlaceTexts[] }): ReactNode {
   const { scale, columnWidth } = useStoryLayout();
   const minRowHeight = places.some(({ name }) => name.length > MAX_ONE_LINE_LENGTH) ? TWO_LINE_ROW_HEIGHT : 0;
   const rowHeight =
-    Math.max(minRowHeight, 88 * scale) * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+    Math.max(minRowHeight, 88 * scale) *
+    Math.min(MAX_ROUTE_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
   const pinX = (PIN_COLUMN_WIDTH * scale) / 2;
   return (
     <View>
@@ -134,10 +136,16 @@ function PlaceRoute({ places }: { places: PlaceTexts[] }): ReactNode {
                 color={isFirst ? accent : undefined}
                 align={align}
                 numberOfLines={isLongName ? 2 : 1}
+                maxFontSizeMultiplier={MAX_ROUTE_FONT_SCALE}
               >
                 {name}
               </StoryText>
-              <StoryText size={14} weight="regular" align={align}>
+              <StoryText
+                size={14}
+                weight="regular"
+                align={align}
+                maxFontSizeMultiplier={MAX_ROUTE_FONT_SCALE}
+              >
                 {visits}
               </StoryText>
             </Reveal>

@@ -17,6 +17,8 @@ interface StoryTextProps extends Omit<ComponentProps<typeof AppText>, "color"> {
 const MIN_SCALED_FONT_SIZE = 14;
 const HEADLINE_FONT_SIZE = 24;
 const DISPLAY_FONT_SIZE = 56;
+/** The font's ascent plus descent. A phone clips descenders at a smaller line height. */
+const HEADLINE_LINE_HEIGHT_RATIO = 1.2;
 
 /** Text that follows the story's scale. Larger sizes are tighter and grow less with the system's text size. */
 export function StoryText({
@@ -29,6 +31,7 @@ export function StoryText({
   const { scale, isImage } = useStoryLayout();
   const fontSize = Math.max(size * scale, isImage ? 0 : Math.min(size, MIN_SCALED_FONT_SIZE));
   const isHeadline = size >= HEADLINE_FONT_SIZE;
+  const letterSpacing = -0.035 * fontSize;
   return (
     <AppText
       weight={weight}
@@ -36,8 +39,9 @@ export function StoryText({
       allowFontScaling={!isImage && size < DISPLAY_FONT_SIZE}
       maxFontSizeMultiplier={isHeadline ? 1.3 : 2}
       style={[
-        { fontSize, lineHeight: Math.ceil(fontSize * (isHeadline ? 1.15 : 1.35)) },
-        isHeadline && { letterSpacing: -0.035 * fontSize },
+        { fontSize, lineHeight: Math.ceil(fontSize * (isHeadline ? HEADLINE_LINE_HEIGHT_RATIO : 1.35)) },
+        // iOS also applies the spacing after the last glyph, and would clip that glyph without the padding.
+        isHeadline && { letterSpacing, paddingRight: -letterSpacing },
         color !== undefined && { color },
         style,
       ]}
