@@ -9,7 +9,6 @@ import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
 import { Reveal } from "@/components/Reveal";
 import { Sheet } from "@/components/Sheet";
-import { hideToast } from "@/components/ToastHost";
 import { listUncelebratedBadges, markBadgesCelebrated } from "@/db/badges";
 import { useDatabaseMutation } from "@/db/hooks/use-database-mutation";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
@@ -56,8 +55,6 @@ function CelebrationSheet({ firstBadge, otherBadges, onClose }: CelebrationSheet
   const title = badges.length === 1 ? "You earned a badge" : `You earned ${badges.length} badges`;
 
   useEffect(() => {
-    // The editor's confirmation toast would cover the sheet.
-    hideToast();
     playHaptic("success");
     AccessibilityInfo.announceForAccessibility(title);
   }, [playHaptic, title]);
