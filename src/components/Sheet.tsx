@@ -103,7 +103,13 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
               <GlassFill borderRadius={SHEET_RADIUS} tintColor={colors.sheetTint} />
               <GestureDetector gesture={dragGesture}>
                 <View style={styles.header}>
-                  <AppText variant="heading" role="heading" style={styles.title}>
+                  <AppText
+                    variant="heading"
+                    role="heading"
+                    numberOfLines={4}
+                    maxFontSizeMultiplier={1.6}
+                    style={styles.title}
+                  >
                     {title}
                   </AppText>
                   <IconButton variant="filled" icon="close" label="Close" onPress={onClose} />
