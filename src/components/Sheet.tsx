@@ -14,7 +14,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { SPACING, useIsTwoPane } from "@/theme/layout";
-import { createThemedStyles, useTheme } from "@/theme/theme-context";
+import { useTheme } from "@/theme/theme-context";
 
 import { AppText } from "./AppText";
 import { GlassFill } from "./GlassFill";
@@ -51,7 +51,6 @@ export function Sheet(props: SheetProps): ReactNode {
 /** The sheet itself, for a component that holds text input state and is therefore rendered inside its own `Portal`. */
 export function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
-  const styles = useStyles();
   const padding = useScreenPadding();
   const isTwoPane = useIsTwoPane();
   useBackButton(onClose);
@@ -78,10 +77,8 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
       <Animated.View
         entering={FadeIn.duration(180)}
         exiting={FadeOut.duration(200)}
-        style={StyleSheet.absoluteFill}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
-      </Animated.View>
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.viewport}>
         <View
           style={[
@@ -93,6 +90,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
             },
           ]}
         >
+          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
           <Animated.View exiting={SlideOutDown.duration(200)} style={styles.frame}>
             <Animated.View
               role="dialog"
@@ -140,9 +138,8 @@ function useRouteChange(onChange: () => void): void {
   }, [initialPathname, pathname]);
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  viewport: { flex: 1, overflow: "hidden", pointerEvents: "box-none" },
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: "hidden" },
   frame: { flexShrink: 1, width: "100%", maxWidth: 500, alignSelf: "center", paddingHorizontal: SPACING.sm },
   panel: { flexShrink: 1, borderRadius: SHEET_RADIUS, overflow: "hidden" },
   header: {
@@ -155,4 +152,4 @@ const useStyles = createThemedStyles((colors) => ({
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
-}));
+});
