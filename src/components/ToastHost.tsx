@@ -31,7 +31,7 @@ export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 

@@ -1,25 +1,9 @@
 import { getChangedFields } from "./changed-fields";
 import { type DateDetails, isOnFutureDay } from "./date-entry";
-import { MAX_NOTES_LENGTH } from "./fields";
-
-interface Versions<Value> {
-  /** As the editor first read it. */
-  initial: Value;
-  edited: Value;
-  /** As stored now, after any sync that ran while the editor was open. */
-  stored: Value;
-}
+import { mergeNotes, type Versions } from "./notes-merge";
 
 function isShallowEqual<Value extends object>(first: Value | null, second: Value | null): boolean {
   return first && second ? Object.keys(getChangedFields(first, second)).length === 0 : first === second;
-}
-
-/** When both sides changed the notes, what the other device wrote is appended, up to MAX_NOTES_LENGTH. */
-function mergeNotes({ initial, edited, stored }: Versions<string>): string {
-  if (edited === initial) return stored;
-  const storedAddition = (stored.startsWith(initial) ? stored.slice(initial.length) : stored).trim();
-  if (edited.includes(storedAddition)) return edited;
-  return `${edited}\n\n${storedAddition}`.trim().slice(0, MAX_NOTES_LENGTH);
 }
 
 /** A three-way merge: a field that the user changed takes the edited value, and any other keeps the stored one. */
