@@ -1,6 +1,7 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
 
 import { showToast } from "@/components/ToastHost";
+import { InputError } from "@/domain/input-error";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -17,8 +18,9 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: "always" },
     },
     mutationCache: new MutationCache({
-      onError(_error, _input, _context, { meta }) {
-        if (meta?.errorMessage) showToast({ message: meta.errorMessage });
+      onError(error, _input, _context, { meta }) {
+        const message = error instanceof InputError ? error.userMessage : meta?.errorMessage;
+        if (message) showToast({ message });
       },
     }),
   });
