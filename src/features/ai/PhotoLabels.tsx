@@ -34,7 +34,10 @@ export function PhotoLabels({ mediaId }: { mediaId: string }): ReactNode {
   }
 
   const sendablePath = isAiEnabled && photo?.path;
-  if (!photo || (!sendablePath && photo.labels.length === 0)) return null;
+  // The button shows while the photo loads too, so that the footer keeps its height during a swipe.
+  const hasButton = photo === undefined ? isAiEnabled : !!sendablePath;
+  const labels = photo?.labels ?? [];
+  if (!hasButton && labels.length === 0) return null;
   return (
     <>
       <ScrollView
@@ -43,10 +46,10 @@ export function PhotoLabels({ mediaId }: { mediaId: string }): ReactNode {
         style={{ marginHorizontal: -horizontal }}
         contentContainerStyle={[styles.row, { paddingHorizontal: horizontal }]}
       >
-        {photo.labels.map(({ id, text }, index) => (
+        {labels.map(({ id, text }, index) => (
           <PhotoLabelChip key={id} text={text} index={index} onRemove={() => removeLabel(id)} />
         ))}
-        {!!sendablePath && (
+        {hasButton && (
           <Chip label="Photo badges" trailingIcon="sparkles-outline" onPress={() => setIsOpen(true)} />
         )}
       </ScrollView>

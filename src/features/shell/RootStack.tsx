@@ -4,10 +4,12 @@ import { type ReactNode, useEffect } from "react";
 
 import { useSettingQuery } from "@/db/hooks/use-setting";
 import { IS_ONBOARDED_SETTING } from "@/domain/app-settings";
+import { useServices } from "@/services/services-context";
 import { useTheme } from "@/theme/theme-context";
 
 // No route uses a modal presentation: iOS would draw it above the privacy overlay and the app lock.
 export function RootStack(): ReactNode {
+  const { device } = useServices();
   const { colors } = useTheme();
   const { data: isOnboarded, error } = useSettingQuery(IS_ONBOARDED_SETTING);
   const isReady = isOnboarded !== undefined;
@@ -23,6 +25,8 @@ export function RootStack(): ReactNode {
     <Stack
       screenOptions={{
         headerShown: false,
+        // Android has no manifest setting that locks phones but not tablets.
+        orientation: device.isTablet ? undefined : "portrait_up",
         // iOS 26 goes back on a swipe from anywhere, which would take over sliders and carousels.
         fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.background[0] },
