@@ -32,6 +32,6 @@ it("returns null when the user cancels", async () => {
   expect(await createAdapters().archivePicker.pickArchive("target")).toBeNull();
 });
 
-it("retains a shared file on Android only", () => {
-  expect(createAdapters().sharedFileRetentionMs > 0).toBe(Platform.OS === "android");
+it("retains a shared file after the share sheet has reported its result", () => {
+  expect(createAdapters().sharedFileRetentionMs).toBeGreaterThan(0);
 });

@@ -9,7 +9,8 @@ import { createArchivePicker } from "./archive-picker";
 export function createArchiveAdapters({ fileStore }: CoreServices): ArchiveServices {
   return {
     archivePicker: createArchivePicker(fileStore),
-    // iOS reports the end of the activity. Android reports only the chooser's result, and an upload can start later.
-    sharedFileRetentionMs: Platform.OS === "android" ? 15 * MINUTE_MS : 0,
+    // Android reports only the chooser's result, and an upload can start later. iOS reports the end of the chosen
+    // activity, even a cancelled one after which the user can still choose another.
+    sharedFileRetentionMs: (Platform.OS === "android" ? 15 : 5) * MINUTE_MS,
   };
 }

@@ -30,6 +30,8 @@ export const runScenario: Scenario = async (app, captureScreen) => {
     await app.tapButton("Open app");
   }
 
+  // The quick action exists only after onboarding.
+  await app.runPreviewAction("Load demo journal");
   await app.openPath("/rescue-call");
   await captureCall("ios", "ios", true);
   await captureCall("android", "android", true);

@@ -42,4 +42,14 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.selectPreviewOption("Notifications", "denied");
   await app.tapButton("Cancel call");
   await captureScreen("permission-denied");
+
+  await app.selectPreviewOption("Notifications", "granted");
+  await app.selectPreviewOption("Exact alarms", "granted");
+  await app.openPath("/rescue-call");
+  await app.tapElement("radio", "Set time");
+  await app.page.evaluate("{ const getTime = Date.now; Date.now = () => getTime() + 3_600_000; } undefined");
+  await app.page.getByText("Start it from the app icon").scrollIntoViewIfNeeded();
+  await app.tapButton("Schedule call");
+  await app.page.getByText("already passed").waitFor();
+  await captureScreen("past-time");
 };

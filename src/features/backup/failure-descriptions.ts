@@ -1,4 +1,5 @@
 import { MissingSecretError } from "@/crypto/key-ring";
+import { formatByteCount } from "@/domain/byte-format";
 import { formatCount } from "@/domain/text-format";
 
 import { ArchiveError, type ArchiveErrorReason } from "./archive-error";
@@ -9,7 +10,6 @@ import {
   MAX_FILE_BYTES,
   MAX_JOURNAL_BYTES,
 } from "./archive-limits";
-import { formatByteCount } from "./byte-format";
 import { ConcurrentChangeError } from "./concurrent-change-error";
 import { InsufficientStorageError } from "./free-storage";
 

@@ -12,10 +12,10 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { SwitchRow } from "@/components/SwitchRow";
 import { type ExportSummary, readExportSummary } from "@/db/export-contents";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
+import { formatByteCount } from "@/domain/byte-format";
 import { MissingOriginalsCard } from "@/features/account/sign-out/MissingOriginalsCard";
 
 import { MAX_ARCHIVE_BYTES } from "../archive-limits";
-import { formatByteCount } from "../byte-format";
 import { FailureNotice } from "../FailureNotice";
 import { JournalSummaryCard } from "../JournalSummaryCard";
 import { ProgressStep } from "../ProgressStep";

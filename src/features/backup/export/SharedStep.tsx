@@ -6,10 +6,10 @@ import { ListRow } from "@/components/ListRow";
 import { navigateBack } from "@/components/navigate-back";
 import { Notice } from "@/components/Notice";
 import { ScreenContainer } from "@/components/ScreenContainer";
+import { formatByteCount } from "@/domain/byte-format";
 import { formatCount, joinDetails } from "@/domain/text-format";
 import { StepIntroduction } from "@/features/account/StepIntroduction";
 
-import { formatByteCount } from "../byte-format";
 import { FailureNotice } from "../FailureNotice";
 import type { ArchiveTask } from "../use-archive-task";
 import type { SharedArchive } from "./share-archive";

@@ -64,7 +64,7 @@ export function useExportFlow(): ExportFlow {
     if (!wasInterrupted()) return true;
     const isConfirmed = await confirmAction({
       title: "Your export is ready",
-      message: "It finished while you were away. Choose where to save it.",
+      message: "Choose where to save it. Fondly doesn't keep a copy.",
       confirmLabel: "Save or share",
       cancelLabel: "Discard",
     });

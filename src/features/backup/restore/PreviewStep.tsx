@@ -9,12 +9,12 @@ import { ScreenContainer } from "@/components/ScreenContainer";
 import { SectionHeader } from "@/components/SectionHeader";
 import { useDatabaseQuery } from "@/db/hooks/use-database-query";
 import { type MergeCounts, previewMerge } from "@/db/restore-comparison";
+import { formatByteCount } from "@/domain/byte-format";
 import { formatDay } from "@/domain/date-format";
 import { getDeviceDay } from "@/domain/local-time";
 import { formatCount, joinDetails } from "@/domain/text-format";
 import { useToday } from "@/services/use-today";
 
-import { formatByteCount } from "../byte-format";
 import { FailureNotice } from "../FailureNotice";
 import { countVaultItems } from "../journal-file";
 import { JournalSummaryCard } from "../JournalSummaryCard";

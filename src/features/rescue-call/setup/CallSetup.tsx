@@ -1,4 +1,6 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import { View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/ListCard";
@@ -13,6 +15,7 @@ import { formatDuration } from "@/domain/media-format";
 import { joinDetails } from "@/domain/text-format";
 import { NotificationNotice } from "@/features/reminders/NotificationNotice";
 import { useServices } from "@/services/services-context";
+import { useIsNarrow } from "@/theme/layout";
 
 import { getChosenMessage, RINGTONE_SOURCES } from "../call-sounds";
 import { CallerSheet } from "./CallerSheet";
@@ -32,9 +35,12 @@ const MODE_OPTIONS: Option<CallChoices["mode"]>[] = [
 export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
   const { clock, fileStore, playHaptic } = useServices();
   const { startCall, startTestCall } = useCallStarter();
+  const isNarrow = useIsNarrow();
   const { mutate: updateChoices } = useDatabaseMutation(updateCallChoices);
   const [exactTime, setExactTime] = useState<number | null>(null);
   const [openSheet, setOpenSheet] = useState<"caller" | "ringtone" | "message" | null>(null);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const ringTimeOffsetRef = useRef(0);
 
   const { callerName, callerPhotoPath, ringtone } = choices;
   const message = getChosenMessage(choices, fileStore);
@@ -42,13 +48,26 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
   // A preview that ended behind a sheet would reset the audio mode, which on iOS stops a recording.
   const canPreview = openSheet === null;
 
+  function scrollToRingTime(): void {
+    scrollViewRef.current?.scrollTo({ y: ringTimeOffsetRef.current });
+  }
+
+  function changeExactTime(newTime: number | null): void {
+    if (exactTime === null && newTime !== null && isNarrow) scrollToRingTime();
+    setExactTime(newTime);
+  }
+
   function scheduleCall(): void {
-    if (exactTime !== null && exactTime <= clock.now()) playHaptic("error");
-    else startCall(exactTime);
+    if (exactTime === null || exactTime > clock.now()) return startCall(exactTime);
+    playHaptic("error");
+    scrollToRingTime();
   }
 
   return (
-    <SetupContainer footer={<Button label="Schedule call" onPress={scheduleCall} />}>
+    <SetupContainer
+      scrollViewRef={scrollViewRef}
+      footer={<Button label="Schedule call" onPress={scheduleCall} />}
+    >
       <NotificationNotice kind="call" isScheduled={false} />
       <ListCard>
         <ListRow
@@ -72,12 +91,14 @@ export function CallSetup({ choices }: { choices: CallChoices }): ReactNode {
       </ListCard>
 
       <SectionHeader title={exactTime === null ? "Ring in" : "Ring at"} />
-      <RingTimeCard
-        delayMinutes={choices.delayMinutes}
-        exactTime={exactTime}
-        onChangeDelay={(delayMinutes) => updateChoices({ delayMinutes })}
-        onChangeExactTime={setExactTime}
-      />
+      <View onLayout={({ nativeEvent }) => (ringTimeOffsetRef.current = nativeEvent.layout.y)}>
+        <RingTimeCard
+          delayMinutes={choices.delayMinutes}
+          exactTime={exactTime}
+          onChangeDelay={(delayMinutes) => updateChoices({ delayMinutes })}
+          onChangeExactTime={changeExactTime}
+        />
+      </View>
 
       <SectionHeader title="When you answer" />
       <SegmentedControl

@@ -83,6 +83,17 @@ describe("an exact time", () => {
     expect((await scheduleAt(fireAt))[0]).toMatchObject({ fireAt });
   });
 
+  it("starts no sooner than the chosen delay", async () => {
+    const { notifier } = (await openSetup()).services;
+    await pressElement("radio", "1");
+    await advanceTime(55_000);
+
+    await pressElement("radio", "Set time");
+    await pressButton("Schedule call");
+
+    expect(notifier.listPending()[0]).toMatchObject({ fireAt: TEST_START_TIME + 2 * MINUTE_MS });
+  });
+
   it("is refused at its field when it has passed", async () => {
     expect(await scheduleAt(TEST_START_TIME - MINUTE_MS)).toEqual([]);
     expect(screen.getByRole("alert")).toHaveTextContent(/already passed/);

@@ -1,4 +1,4 @@
-import { startOfMinute } from "date-fns/startOfMinute";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -65,7 +65,9 @@ export function RingTimeCard({
           role="radio"
           label="Set time"
           isSelected={exactTime !== null}
-          onPress={() => onChangeExactTime(startOfMinute(fireAt).getTime())}
+          onPress={() =>
+            onChangeExactTime(roundToNearestMinutes(fireAt, { roundingMethod: "ceil" }).getTime())
+          }
         />
       </View>
       {exactTime !== null && (
