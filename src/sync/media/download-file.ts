@@ -22,6 +22,16 @@ interface FetchedFile extends FileRequest {
   plainUri: string | null;
 }
 
+/** A transfer reports a full disk as it does a lost connection, so the storage is checked first. */
+async function assertFreeStorage({ services }: SyncSession, media: StoredMedia): Promise<void> {
+  // Outside the Vault, the encrypted and the decrypted file exist together.
+  const requiredByteCount = media.vaulted ? media.byteCount : 2 * media.byteCount;
+  const freeByteCount = await services.fileStore.getFreeByteCount();
+  if (freeByteCount < requiredByteCount) {
+    throw new RangeError(`freeByteCount ${freeByteCount} is below requiredByteCount ${requiredByteCount}`);
+  }
+}
+
 async function fetchFile(
   session: SyncSession,
   request: FileRequest,
@@ -29,6 +39,7 @@ async function fetchFile(
 ): Promise<FetchedFile> {
   const { services } = session;
   const { media, variant, signal, onProgress } = request;
+  if (variant === "original") await assertFreeStorage(session, media);
   const encryptedUri = createTemporaryUri();
   const source = { sourceUri: encryptedUri, fileKey: await unwrapMediaKey(session, media), variant };
   const path = `/media/${getRemoteFileKey(media, variant)}`;

@@ -85,6 +85,7 @@ describe("another device", () => {
 
   it.each([
     ["not-backed-up", ({ account }) => account.mediaFiles.clear()],
+    ["failed", ({ tablet }) => (tablet.services.fileStore.getFreeByteCount = async () => 0)],
     ["offline", ({ tablet }) => tablet.services.isOnline.setValue(false)],
     ["signed-out", ({ tablet }) => tablet.engine.endSession()],
     ["signed-out", ({ server }) => server.revokeSessions()],

@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
 import { ProgressBar } from "@/components/ProgressBar";
+import { useServices } from "@/services/services-context";
 import { useSyncEngine } from "@/sync/hooks/sync-engine-context";
 import { useUnsyncedCountsQuery } from "@/sync/hooks/use-unsynced-counts-query";
 import type { DownloadResult } from "@/sync/sync-status";
@@ -13,7 +14,8 @@ import type { DownloadResult } from "@/sync/sync-status";
 import { formatMediaCount } from "../unsynced-text";
 
 const FAILURE_MESSAGES: Partial<Record<DownloadResult, string>> = {
-  "not-backed-up": "Your account has no copy yet. Turn on Media backup on your other device, then try again.",
+  "not-backed-up":
+    "Your account has no copy yet. Let Media backup finish on your other device, then try again.",
   offline: "You're offline. Reconnect, then try again.",
   "signed-out": "You were signed out. Sign in again to download.",
   failed: "The download didn't finish. Check your free storage and try again.",
@@ -21,6 +23,7 @@ const FAILURE_MESSAGES: Partial<Record<DownloadResult, string>> = {
 
 /** Offers to download the originals that only the account holds. Leaving the screen stops the download. */
 export function MissingOriginalsCard(): ReactNode {
+  const { handset } = useServices();
   const engine = useSyncEngine();
   const missingCount = useUnsyncedCountsQuery().data?.missingOriginalCount ?? 0;
   const [fraction, setFraction] = useState(0);
@@ -37,6 +40,11 @@ export function MissingOriginalsCard(): ReactNode {
     },
   });
   useEffect(() => () => abortController.current?.abort(), []);
+  // A locked screen suspends the app, which stops the download.
+  useEffect(
+    () => (download.isPending ? handset.keepScreenAwake() : undefined),
+    [download.isPending, handset],
+  );
 
   function stopDownload(): void {
     abortController.current?.abort();
