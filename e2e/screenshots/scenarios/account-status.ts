@@ -64,6 +64,8 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   server.revokeSessions();
   await app.selectPreviewOption("Network", "online");
   await captureState("You were signed out", "session-expired");
+  await app.openPath("/");
+  await captureState("backup is paused", "session-expired-toast");
   server.state.accounts.clear();
   await app.openPath("/account");
   await captureState("Your account was deleted", "deleted-elsewhere");

@@ -54,6 +54,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await app.tapButton(/^Choose from library/);
   await page.getByText("Added 3 items").waitFor();
   await app.openPath("/settings");
+  await page.getByText("19 of 20 backed up").waitFor();
   await captureState(/Waiting for Wi-Fi/, "waiting-for-wi-fi");
   await app.tapButton(/^Back up now/);
   await captureState(/^(\d+) of \1 backed up/, "backed-up-now");

@@ -11,7 +11,7 @@ it.each([
   [{ isMetered: true }, { subtitle: "1 of 4 backed up" }],
   [
     { isMetered: true, queuedVideoCount: 2, queuedVideoByteCount: 310e6 },
-    { subtitle: "1 of 4 backed up · Waiting for Wi-Fi", waitingVideos: "2 videos, using 310 MB of data" },
+    { subtitle: "1 of 4 backed up", waitingVideos: "Waiting for Wi-Fi: 2 videos, 310 MB" },
   ],
   [
     { phase: "quota-exceeded" },

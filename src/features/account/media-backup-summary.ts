@@ -51,8 +51,8 @@ export function summarizeMediaBackup({
   if (isMetered && queuedVideoCount > 0) {
     const size = formatByteCount(counts.queuedVideoByteCount);
     return {
-      subtitle: joinDetails([subtitle, "Waiting for Wi-Fi"]),
-      waitingVideos: `${formatCount(queuedVideoCount, "video")}, using ${size} of data`,
+      subtitle,
+      waitingVideos: `Waiting for Wi-Fi: ${formatCount(queuedVideoCount, "video")}, ${size}`,
     };
   }
   return { subtitle };

@@ -16,6 +16,7 @@ import { createAccount } from "../flows/create-account";
 import { useAccountContext } from "../flows/use-account-context";
 import { RecoveryCodeSheet } from "../RecoveryCodeSheet";
 import { useAccountAction } from "../use-account-action";
+import { useScrollToError } from "../use-scroll-to-error";
 
 export function ConfirmCodeStep({ secret }: { secret: RootSecret }): ReactNode {
   const context = useAccountContext();
@@ -28,9 +29,11 @@ export function ConfirmCodeStep({ secret }: { secret: RootSecret }): ReactNode {
     await runAction(() => createAccount(context, secret));
     return null;
   }
+  const scrollViewRef = useScrollToError(error);
 
   return (
     <ScreenContainer
+      scrollViewRef={scrollViewRef}
       header={<ScreenHeader navigation="back" overline="Step 2 of 2" title="Check your code" />}
     >
       {hasErrorCode(error, "account_exists") ? (

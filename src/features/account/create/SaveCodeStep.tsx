@@ -26,7 +26,7 @@ export function SaveCodeStep({
       <Notice
         icon="lock-closed-outline"
         title="We can't reset it"
-        message="Only you have this code. If you lose your passkey, it's the one way back into your journal."
+        message="Only you have this code. A new device may ask for it, and it's the one way back in if you lose your passkey."
       />
     </ScreenContainer>
   );

@@ -8,6 +8,7 @@ import type { RootSecret } from "@/crypto/root-secret";
 import { RecoveryCodeForm } from "@/features/vault/RecoveryCodeForm";
 
 import { AccountErrorNotice } from "../AccountErrorNotice";
+import { useScrollToError } from "../use-scroll-to-error";
 
 interface CodeEntryStepProps {
   title: string;
@@ -26,8 +27,13 @@ export function CodeEntryStep({
   error,
   onSubmit,
 }: CodeEntryStepProps): ReactNode {
+  const scrollViewRef = useScrollToError(error);
+
   return (
-    <ScreenContainer header={<ScreenHeader navigation="back" overline="Sign in" title={title} />}>
+    <ScreenContainer
+      scrollViewRef={scrollViewRef}
+      header={<ScreenHeader navigation="back" overline="Sign in" title={title} />}
+    >
       <AccountErrorNotice error={error} />
       <AppText color="textSecondary">{message}</AppText>
       <RecoveryCodeForm submitLabel={submitLabel} onSubmit={onSubmit} />

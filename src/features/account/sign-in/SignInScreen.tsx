@@ -31,7 +31,7 @@ function SignInSteps(): ReactNode {
         <PromptStep
           icon="key"
           title="Welcome back"
-          message="Your passkey brings your journal here. Anything already on this device joins it."
+          message="Your passkey brings your journal here. Anything already on this device is added to it."
           state={flow}
           primaryAction={{ label: "Sign in with a passkey", onPress: flow.signInWithPasskey }}
           secondaryAction={{ label: "Lost it? Use your recovery code", onPress: flow.startRecovery }}

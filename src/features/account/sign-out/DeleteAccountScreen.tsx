@@ -10,6 +10,7 @@ import { readUnsyncedCounts } from "@/db/unsynced-counts";
 import { AccountErrorNotice } from "../AccountErrorNotice";
 import { deleteAccount } from "../flows/delete-account";
 import { useAccountContext } from "../flows/use-account-context";
+import { useScrollToError } from "../use-scroll-to-error";
 import { getDeletionConfirmation } from "./confirmations";
 import { LocalCopyChoice } from "./LocalCopyChoice";
 import { SignedInGate } from "./SignedInGate";
@@ -42,9 +43,11 @@ function DeleteAccountForm(): ReactNode {
       return true;
     },
   });
+  const scrollViewRef = useScrollToError(error);
 
   return (
     <ScreenContainer
+      scrollViewRef={scrollViewRef}
       header={<ScreenHeader navigation="back" overline="Account" title="Delete account" />}
       footer={
         <Button variant="destructive" label="Delete my account" isLoading={isPending} onPress={signOut} />

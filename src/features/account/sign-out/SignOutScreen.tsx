@@ -15,6 +15,7 @@ import { useAccountContext } from "../flows/use-account-context";
 import { MediaBackupRow } from "../MediaBackupRow";
 import { RecoveryCodeRow } from "../status/RecoveryCodeRow";
 import { describeUnsyncedItems } from "../unsynced-text";
+import { useScrollToError } from "../use-scroll-to-error";
 import { getSignOutConfirmation } from "./confirmations";
 import { LocalCopyChoice } from "./LocalCopyChoice";
 import { SignedInGate } from "./SignedInGate";
@@ -49,9 +50,11 @@ function SignOutForm(): ReactNode {
       return true;
     },
   });
+  const scrollViewRef = useScrollToError(error);
 
   return (
     <ScreenContainer
+      scrollViewRef={scrollViewRef}
       header={<ScreenHeader navigation="back" overline="Account" title="Sign out" />}
       footer={
         <Button

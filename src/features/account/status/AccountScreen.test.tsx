@@ -56,7 +56,7 @@ it("uploads a video over cellular data only on Back up now", async () => {
   device.services.isMetered.setValue(true);
   await renderApp(device, "/account");
 
-  await pressButton("Back up now, 1 video, using 143 MB of data");
+  await pressButton("Back up now, Waiting for Wi-Fi: 1 video, 143 MB");
 
   expect(await screen.findByText("1 of 1 backed up")).toBeOnTheScreen();
 });
@@ -73,6 +73,17 @@ describe("after a 401", () => {
     await pressButton("Sign in with a passkey");
 
     expect(await screen.findByText("Your journal is in sync")).toBeOnTheScreen();
+  });
+
+  it("says so in the journal, and leads to the Account screen", async () => {
+    const device = await createSignedInDevice();
+    device.server.revokeSessions();
+    const app = await renderApp(device, "/");
+    await screen.findByText("You were signed out, so backup is paused.");
+
+    await pressButton("View");
+
+    expect(app.getPathname()).toBe("/account");
   });
 
   it("can continue as a guest", async () => {

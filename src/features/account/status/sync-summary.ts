@@ -81,7 +81,7 @@ function describeState({ account, status, changeCount }: SyncSummaryInput): Stat
             kind: "synced",
             icon: "cloud-done-outline",
             title: "Up to date",
-            message: "Only you can read it",
+            message: "Encrypted and in sync",
           };
   }
 }
