@@ -1,11 +1,14 @@
 import { deleteSecretsExcept } from "@/crypto/secret-storage";
 import { isEncryptedPath, MEDIA_DIRECTORY } from "@/domain/media-paths";
-import type { CoreServices } from "@/services/services";
+import type { Services } from "@/services/services";
 
 import { addPreviewAction } from "./control-panel";
 
 /** Adds the actions that simulate a restored phone and storage corruption. */
-export function addEncryptionActions({ fileStore, secureStore }: CoreServices): void {
+export function addEncryptionActions({
+  fileStore,
+  secureStore,
+}: Pick<Services, "fileStore" | "secureStore">): void {
   addPreviewAction("Delete the root secret", () => deleteSecretsExcept(secureStore, null));
   addPreviewAction("Corrupt encrypted files", async () => {
     for (const { name } of await fileStore.listDirectory(fileStore.getDocumentUri(MEDIA_DIRECTORY))) {

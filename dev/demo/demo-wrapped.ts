@@ -11,7 +11,7 @@ import type { DateEntryFields } from "@/domain/date-entry";
 import type { FlagKind } from "@/domain/flag";
 import { WRAPPED_PAYLOAD_VERSION } from "@/domain/wrapped-payload";
 import { ZODIAC_SIGNS } from "@/domain/zodiac";
-import type { CoreServices } from "@/services/services";
+import type { Services } from "@/services/services";
 
 const DATE_COUNT = 300;
 const PERSON_COUNT = 60;
@@ -95,7 +95,7 @@ async function addLargeYear(transaction: Transaction, year: number): Promise<voi
  * Adds four past years, latest first: 300 dates with 60 new faces, one date, a flag without a date, and a copy
  * saved by a newer app version.
  */
-export async function loadWrappedEdgeCases(services: CoreServices): Promise<void> {
+export async function loadWrappedEdgeCases(services: Services): Promise<void> {
   const database = await openDatabase(services);
   await database.runTransaction(async (transaction) => {
     const currentYear = new Date(transaction.now).getFullYear();

@@ -2,13 +2,17 @@ import axios, { type AxiosAdapter } from "axios";
 
 import { type ApiClient, createApiClient } from "@/services/api-client";
 import type { FileTransfer } from "@/services/file-transfer";
-import type { CoreServices } from "@/services/services";
+import type { Services } from "@/services/services";
 
 /** A browser test stores the address of its own server under this localStorage key. */
 const API_URL_STORAGE_KEY = "preview-api-url";
 
 /** The real client over the browser's network. It holds a transferred file in memory. */
-export function createBrowserApiClient({ secureStore, fileStore, isOnline }: CoreServices): ApiClient {
+export function createBrowserApiClient({
+  secureStore,
+  fileStore,
+  isOnline,
+}: Pick<Services, "secureStore" | "fileStore" | "isOnline">): ApiClient {
   const adapter: AxiosAdapter = (config) =>
     isOnline.getValue()
       ? axios.getAdapter("xhr")(config)

@@ -1,6 +1,6 @@
 import { INCOMING_CALL_TEXT, type LocalNotification } from "@/domain/notification";
 import { createTapBuffers, type NotificationPermission, type Notifier } from "@/services/notifier";
-import type { CoreServices } from "@/services/services";
+import type { Services } from "@/services/services";
 
 import { addPreviewOption } from "../controls/control-panel";
 
@@ -10,7 +10,7 @@ const BANNER_CSS = `position: fixed; top: 8px; left: 8px; right: 8px; z-index: 9
   text-align: left; white-space: pre-line; cursor: pointer;`;
 
 /** Shows each notification as a banner above the page, for as long as the page stays open. */
-export function createBrowserNotifier({ clock, appStatus }: CoreServices): Notifier {
+export function createBrowserNotifier({ clock, appStatus }: Pick<Services, "clock" | "appStatus">): Notifier {
   const permissionOption = addPreviewOption("Notifications", ["granted", "undetermined", "denied"]);
   const exactAlarmOption = addPreviewOption("Exact alarms", ["granted", "denied"]);
   const taps = createTapBuffers();

@@ -1,45 +1,71 @@
 import { cipher } from "@/platform/cipher";
 import { device } from "@/platform/device";
-import { createObservable } from "@/services/observable";
-import type { CoreServices, Services } from "@/services/services";
+import { VideoPlayer } from "@/platform/VideoPlayer";
+import { createGeo } from "@/services/geo";
+import { createObservable, type Observable } from "@/services/observable";
+import type { Services } from "@/services/services";
 
 import { addPreviewOption } from "../controls/control-panel";
-import { createAccountStandIns } from "./account-stand-ins";
-import { createAiStandIns } from "./ai-stand-ins";
-import { createArchiveStandIns } from "./archive-stand-ins";
-import { createCallStandIns } from "./call-stand-ins";
-import { createGeoStandIns } from "./geo-stand-ins";
-import { createMediaStandIns } from "./media-stand-ins";
-import { createPasskeyStandIns } from "./passkey-stand-ins";
-import { createSecurityStandIns } from "./security-stand-ins";
-import { createWrappedStandIns } from "./wrapped-stand-ins";
+import { createSimulatedAiClient } from "./ai-client";
+import { createBrowserApiClient } from "./api-client";
+import { createBrowserArchivePicker } from "./archive-picker";
+import { createBrowserAudio } from "./audio";
+import { createPreviewAuthenticator } from "./authenticator";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { createSampleCamera } from "./camera";
 import { createBrowserFileStore } from "./file-store";
+import { createBrowserHandset } from "./handset";
+import { createSampleTownLocator } from "./locator";
+import { createSampleTownMaps } from "./maps";
+import { createBrowserMediaEncoder } from "./media-encoder";
+import { createBrowserMediaPicker } from "./media-picker";
+import { createBrowserNotifier } from "./notifier";
+import { createBrowserPasskeys } from "./passkeys";
+import { createBrowserQuickAction } from "./quick-action";
 import { getBrowserRegionalFormats } from "./regional-formats";
+import { browserScreenPrivacy } from "./screen-privacy";
 import { browserSecureStore } from "./secure-store";
 import { createBrowserSharing } from "./sharing";
 import { createConnectionOpener } from "./sql-connection";
+import { createSampleTextRecognizer } from "./text-recognizer";
+import { createBrowserViewCapture } from "./view-capture";
+import { createSampleVoiceRecorder } from "./voice-recorder";
+
+function observeCondition(
+  option: Observable<string>,
+  isMet: (choice: string) => boolean,
+): Observable<boolean> {
+  const condition = createObservable(isMet(option.getValue()));
+  option.subscribe((choice) => condition.setValue(isMet(choice)));
+  return condition;
+}
 
 /** Uses a real adapter wherever its library runs in a browser. */
 export async function createPreviewServices(): Promise<Services> {
+  const clock = Date;
+  const createId = (): string => crypto.randomUUID();
   const fileStore = await createBrowserFileStore();
+  const secureStore = browserSecureStore;
   const network = addPreviewOption("Network", ["online", "cellular", "offline"]);
-  const isOnline = createObservable(network.getValue() !== "offline");
-  const isMetered = createObservable(network.getValue() === "cellular");
-  network.subscribe((choice) => {
-    isMetered.setValue(choice === "cellular");
-    isOnline.setValue(choice !== "offline");
-  });
+  const isMetered = observeCondition(network, (choice) => choice === "cellular");
+  const isOnline = observeCondition(network, (choice) => choice !== "offline");
+  const apiClient = createBrowserApiClient({ secureStore, fileStore, isOnline });
+  const appStatus = addPreviewOption("App status", ["active", "inactive", "background"]);
+  const screenReader = addPreviewOption("Screen reader", ["off", "on"]);
   const deviceType = addPreviewOption("Device", ["phone", "tablet"]);
   deviceType.subscribe(() => location.reload());
 
-  const core: CoreServices = {
-    clock: Date,
-    createId: () => crypto.randomUUID(),
+  return {
+    clock,
+    createId,
+
     openSqlConnection: createConnectionOpener(),
     fileStore,
-    secureStore: browserSecureStore,
+    secureStore,
     cipher,
+    authenticator: createPreviewAuthenticator(),
+    screenPrivacy: browserScreenPrivacy,
+
     device: {
       ...device,
       isTablet: deviceType.getValue() === "tablet",
@@ -48,24 +74,35 @@ export async function createPreviewServices(): Promise<Services> {
       openSystemSettings: async () => console.info("A phone opens its system settings here."),
       setAppearance: () => undefined,
     },
-    appStatus: addPreviewOption("App status", ["active", "inactive", "background"]),
-    isOnline,
-    isMetered,
-    sharing: createBrowserSharing(fileStore),
+    appStatus,
+    isScreenReaderEnabled: observeCondition(screenReader, (choice) => choice === "on"),
     playHaptic: () => undefined,
     DateTimePicker: BrowserDateTimePicker,
-  };
-  const account = createAccountStandIns(core);
-  return {
-    ...core,
-    ...account,
-    ...createAiStandIns(core),
-    ...createArchiveStandIns(core),
-    ...createCallStandIns(core),
-    ...createGeoStandIns({ ...core, ...account }),
-    ...createMediaStandIns(core),
-    ...createPasskeyStandIns(core),
-    ...createSecurityStandIns(core),
-    ...createWrappedStandIns(core),
+
+    isOnline,
+    isMetered,
+    apiClient,
+    passkeys: createBrowserPasskeys(),
+    aiClient: createSimulatedAiClient({ secureStore, isOnline }),
+    geo: createGeo(apiClient),
+    locator: createSampleTownLocator(isOnline),
+    maps: createSampleTownMaps(),
+
+    mediaPicker: createBrowserMediaPicker(fileStore),
+    mediaEncoder: createBrowserMediaEncoder(fileStore),
+    textRecognizer: createSampleTextRecognizer(fileStore),
+    camera: createSampleCamera(fileStore),
+    VideoPlayer,
+
+    notifier: createBrowserNotifier({ clock, appStatus }),
+    audio: createBrowserAudio(),
+    voiceRecorder: createSampleVoiceRecorder({ fileStore, createId }),
+    handset: createBrowserHandset(),
+    quickAction: createBrowserQuickAction(),
+
+    sharing: createBrowserSharing(fileStore),
+    sharedFileRetentionMs: 0,
+    viewCapture: createBrowserViewCapture(fileStore),
+    archivePicker: createBrowserArchivePicker(fileStore),
   };
 }

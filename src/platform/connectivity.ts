@@ -1,9 +1,9 @@
 import NetInfo from "@react-native-community/netinfo";
 
 import { createObservable } from "@/services/observable";
-import type { CoreServices } from "@/services/services";
+import type { Services } from "@/services/services";
 
-export function observeConnectivity(): Pick<CoreServices, "isOnline" | "isMetered"> {
+export function observeConnectivity(): Pick<Services, "isOnline" | "isMetered"> {
   // By default NetInfo polls a Google URL on iOS. This must run before the first subscription.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 

@@ -1,7 +1,7 @@
 import axios from "axios";
 
 import { createApiClient } from "@/services/api-client";
-import type { CoreServices } from "@/services/services";
+import type { Services } from "@/services/services";
 
 import { createInMemoryServer, type InMemoryServer, type ServerRequest } from "../server/in-memory-server";
 import type { ServerResponse } from "../server/state";
@@ -22,7 +22,7 @@ export function createFakeNetwork(): FakeNetwork {
 
 /** The real client, with `network` in place of sockets. Every request fails while `isOnline` is false. */
 export function createFakeApiClient(
-  { secureStore, fileStore, isOnline }: Pick<CoreServices, "secureStore" | "fileStore" | "isOnline">,
+  { secureStore, fileStore, isOnline }: Pick<Services, "secureStore" | "fileStore" | "isOnline">,
   network: FakeNetwork,
 ) {
   async function sendRequest(request: ServerRequest, signal?: AbortSignal) {

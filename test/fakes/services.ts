@@ -1,34 +1,54 @@
 import { randomUUID } from "node:crypto";
 import { createElement } from "react";
 
-import type { DateTimePickerProps } from "@/services/date-time-picker";
+import { createAiClient } from "@/services/ai/ai-client";
 import { createObservable } from "@/services/observable";
-import type { AppStatus, CoreServices, Services } from "@/services/services";
+import type { AppStatus, Services } from "@/services/services";
 
-import { createAccountFakes } from "./account-fakes";
-import { createAiFakes } from "./ai-fakes";
-import { createArchiveFakes } from "./archive-fakes";
-import { createCallFakes } from "./call-fakes";
-import { createGeoFakes } from "./geo-fakes";
-import { createMediaFakes } from "./media-fakes";
-import { createPasskeyFakes } from "./passkey-fakes";
-import { createSecurityFakes } from "./security-fakes";
-import { createWrappedFakes } from "./wrapped-fakes";
+import { createProviderSimulator } from "../../dev/ai/provider-simulator";
+import { createSoftwarePasskeys, type CredentialProvider } from "../../dev/passkeys/software-passkeys";
+import { createFakeApiClient, createFakeNetwork } from "./api-client";
+import { createFakeArchivePicker } from "./archive-picker";
+import { createFakeAudio } from "./audio";
+import { createFakeAuthenticator } from "./authenticator";
+import { createFakeCamera } from "./camera";
 import { nodeCipher } from "./cipher";
 import { createNodeFileStore } from "./file-store";
+import { createFakeGeo } from "./geo";
+import { createFakeHandset } from "./handset";
+import { createFakeLocator } from "./locator";
+import { createFakeMaps } from "./maps";
+import { createFakeMediaEncoder } from "./media-encoder";
+import { createFakeMediaPicker } from "./media-picker";
+import { createFakeNotifier } from "./notifier";
+import { createFakeQuickAction } from "./quick-action";
+import { createFakeScreenPrivacy } from "./screen-privacy";
 import { createFakeSecureStore } from "./secure-store";
 import { openNodeSqlConnection } from "./sql-connection";
+import { createFakeVoiceRecorder } from "./voice-recorder";
 
 /** One simulated phone. Its database, files and keychain outlive an unmounted app. */
 export function createFakeServices({ clock = { now: () => Date.now() } } = {}) {
+  const createId = () => randomUUID();
   const connection = openNodeSqlConnection();
-  const core = {
+  const fileStore = createNodeFileStore();
+  const secureStore = createFakeSecureStore();
+  const isOnline = createObservable(true);
+  const network = createFakeNetwork();
+  const aiProvider = createProviderSimulator(isOnline);
+  const credentialProvider: CredentialProvider = { credentials: [], prfSupport: "full", errorReason: null };
+
+  const services = {
     clock,
-    createId: () => randomUUID(),
+    createId,
+
     openSqlConnection: async () => connection,
-    fileStore: createNodeFileStore(),
-    secureStore: createFakeSecureStore(),
+    fileStore,
+    secureStore,
     cipher: nodeCipher,
+    authenticator: createFakeAuthenticator(),
+    screenPrivacy: createFakeScreenPrivacy(),
+
     device: {
       isTablet: false as boolean,
       appVersion: "1.0.0",
@@ -38,29 +58,45 @@ export function createFakeServices({ clock = { now: () => Date.now() } } = {}) {
       setAppearance: jest.fn(),
     },
     appStatus: createObservable<AppStatus>("active"),
-    isOnline: createObservable(true),
+    isScreenReaderEnabled: createObservable(false),
+    playHaptic: jest.fn(),
+    DateTimePicker: (props) => createElement("DateTimePicker", { ...props, testID: "date-time-picker" }),
+
+    isOnline,
     isMetered: createObservable(false),
+    apiClient: createFakeApiClient({ secureStore, fileStore, isOnline }, network),
+    passkeys: createSoftwarePasskeys(credentialProvider),
+    aiClient: createAiClient(secureStore, aiProvider.adapter),
+    geo: createFakeGeo(),
+    locator: createFakeLocator(),
+    maps: createFakeMaps(),
+
+    mediaPicker: createFakeMediaPicker(fileStore),
+    mediaEncoder: createFakeMediaEncoder(fileStore),
+    textRecognizer: { recognizeLines: jest.fn().mockResolvedValue([]) },
+    camera: createFakeCamera(fileStore),
+    VideoPlayer: (props) => createElement("VideoPlayer", { ...props, testID: "video-player" }),
+
+    notifier: createFakeNotifier(clock),
+    audio: createFakeAudio(),
+    voiceRecorder: createFakeVoiceRecorder({ fileStore, createId }),
+    handset: createFakeHandset(),
+    quickAction: createFakeQuickAction(),
+
     sharing: {
       shareFile: jest.fn(async (_uri: string) => {}),
       shareText: jest.fn(async (_text: string) => {}),
       copyText: jest.fn(async (_text: string) => {}),
     },
-    playHaptic: jest.fn(),
-    DateTimePicker: (props: DateTimePickerProps) =>
-      createElement("DateTimePicker", { ...props, testID: "date-time-picker" }),
-  } satisfies CoreServices;
-  return {
-    ...core,
-    ...createAccountFakes(core),
-    ...createAiFakes(core),
-    ...createArchiveFakes(core),
-    ...createCallFakes(core),
-    ...createGeoFakes(),
-    ...createMediaFakes(core),
-    ...createPasskeyFakes(core),
-    ...createSecurityFakes(core),
-    ...createWrappedFakes(core),
+    sharedFileRetentionMs: 0,
+    viewCapture: {
+      // The file holds the requested size as JSON in place of an image.
+      writePng: (_view, pixelSize, targetUri) =>
+        fileStore.writeFile(targetUri, Buffer.from(JSON.stringify(pixelSize))),
+    },
+    archivePicker: createFakeArchivePicker(fileStore),
   } satisfies Services;
+  return { ...services, network, aiProvider, credentialProvider };
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,4 +1,4 @@
-import type { CoreServices } from "@/services/services";
+import type { Services } from "@/services/services";
 import type { VoiceRecorder } from "@/services/voice-recorder";
 
 export interface FakeVoiceRecorder extends VoiceRecorder {
@@ -6,7 +6,10 @@ export interface FakeVoiceRecorder extends VoiceRecorder {
   isRecording: boolean;
 }
 
-export function createFakeVoiceRecorder({ fileStore, createId }: CoreServices): FakeVoiceRecorder {
+export function createFakeVoiceRecorder({
+  fileStore,
+  createId,
+}: Pick<Services, "fileStore" | "createId">): FakeVoiceRecorder {
   const recorder: FakeVoiceRecorder = {
     isPermissionGranted: true,
     isRecording: false,

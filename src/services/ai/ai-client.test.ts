@@ -3,10 +3,11 @@ import { inspect } from "node:util";
 import { AI_PROVIDERS } from "@/domain/ai/settings";
 import { createAstroTask, createDateIdeasTask, createPhotoLabelsTask } from "@/domain/ai/tasks";
 import { TEST_API_KEYS } from "@test/factories/ai";
-import { createAiFakes } from "@test/fakes/ai-fakes";
 import { createFakeSecureStore } from "@test/fakes/secure-store";
 
+import { createProviderSimulator } from "../../../dev/ai/provider-simulator";
 import { createObservable } from "../observable";
+import { createAiClient } from "./ai-client";
 import { writeCredential } from "./key-storage";
 
 const ASTRO_TASK = createAstroTask("leo", "pisces");
@@ -49,7 +50,8 @@ async function createClient(provider) {
   const secureStore = createFakeSecureStore();
   const isOnline = createObservable(true);
   await writeCredential(secureStore, { provider, apiKey: TEST_API_KEYS[provider] });
-  const { aiClient, aiProvider } = createAiFakes({ secureStore, isOnline });
+  const aiProvider = createProviderSimulator(isOnline);
+  const aiClient = createAiClient(secureStore, aiProvider.adapter);
   const runTask = (task = ASTRO_TASK, signal = undefined) =>
     aiClient.runTask({ provider, model: AI_PROVIDERS[provider].defaultModel }, task, signal);
   return { aiClient, aiProvider, isOnline, runTask };

@@ -1,5 +1,0 @@
-import type { ApiClient } from "./api-client";
-
-export interface AccountServices {
-  apiClient: ApiClient;
-}

@@ -1,5 +1,0 @@
-import type { AiClient } from "./ai/ai-client";
-
-export interface AiServices {
-  aiClient: AiClient;
-}
