@@ -6,6 +6,7 @@ import { ConfirmationHost } from "@/components/ConfirmationHost";
 import { PortalHost } from "@/components/Portal";
 import { ToastHost } from "@/components/ToastHost";
 import { AccountProvider } from "@/features/account/AccountProvider";
+import { SessionExpiryToast } from "@/features/account/SessionExpiryToast";
 import { AiKeyCleanup } from "@/features/ai/AiKeyCleanup";
 import { AppLockGate } from "@/features/app-lock/AppLockGate";
 import { ArchiveFileCleanup } from "@/features/backup/ArchiveFileCleanup";
@@ -37,6 +38,7 @@ export function RootLayout(): ReactNode {
                   <PortalHost>
                     <RootStack />
                     <BadgeCelebration />
+                    <SessionExpiryToast />
                     <ConfirmationHost />
                   </PortalHost>
                   <ToastHost />
