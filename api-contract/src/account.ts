@@ -17,11 +17,9 @@ export type AccountResponse = z.infer<typeof accountResponseSchema>;
  * device holds this account's root secret, whether unwrapped by PRF or typed as the recovery code.
  */
 export const verifySecretRequestSchema = z.object({ recoveryToken: recoveryTokenSchema });
-export type VerifySecretRequest = z.infer<typeof verifySecretRequestSchema>;
 
 /**
  * Body of `PUT /account/wrapped-secret`, which answers 204. It stores the wrapped secret of the session's
  * passkey, for providers that give PRF output at sign-in but not at creation.
  */
 export const wrappedSecretRequestSchema = z.object({ wrappedSecret: wrappedSecretSchema });
-export type WrappedSecretRequest = z.infer<typeof wrappedSecretRequestSchema>;

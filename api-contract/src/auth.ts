@@ -16,7 +16,6 @@ export const wrappedSecretSchema = z.base64().min(4).max(512);
 
 /** Body of `POST /auth/register/options` and `POST /auth/recovery/options`. */
 export const registrationOptionsRequestSchema = z.object({ recoveryToken: recoveryTokenSchema });
-export type RegistrationOptionsRequest = z.infer<typeof registrationOptionsRequestSchema>;
 
 export const registrationOptionsResponseSchema = z.object({
   challengeId: uuidSchema,

@@ -9,18 +9,16 @@ export const MEDIA_CONTENT_TYPE = "application/octet-stream";
 export const MAX_MEDIA_KEY_LENGTH = 128;
 
 /** Opaque, case-sensitive and unique in the account. One media id has two keys: original and thumbnail. */
-export const mediaKeySchema = z
+const mediaKeySchema = z
   .string()
   .max(MAX_MEDIA_KEY_LENGTH)
   .regex(/^[A-Za-z0-9_-]+$/);
 
 /** Query of `POST /media`, which needs a Content-Length. The tombstone of record `mediaId` removes the file. */
 export const mediaUploadQuerySchema = z.object({ key: mediaKeySchema, mediaId: uuidSchema });
-export type MediaUploadQuery = z.infer<typeof mediaUploadQuerySchema>;
 
 /** Status 201 for a new file. Status 200 when `key` already exists; the stored file is kept. */
 export const mediaUploadResponseSchema = z.object({ key: mediaKeySchema, byteCount: z.int().min(1) });
-export type MediaUploadResponse = z.infer<typeof mediaUploadResponseSchema>;
 
 /** Parameters of `GET /media/:key` and `HEAD /media/:key`. A key that is not backed up gives `not_found`. */
 export const mediaParamsSchema = z.object({ key: mediaKeySchema });

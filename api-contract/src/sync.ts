@@ -33,7 +33,6 @@ export const pushRequestSchema = z.object({
       "Each id must occur once in a batch",
     ),
 });
-export type PushRequest = z.infer<typeof pushRequestSchema>;
 
 /** A record in neither list lost to a winner that did not fit in this response: keep it dirty and push again. */
 export const pushResponseSchema = z.object({

@@ -12,7 +12,6 @@ export const wrappedYearParamsSchema = z.object({
 
 /** Body of `PUT /wrapped/:year`. */
 export const wrappedYearRequestSchema = z.object({ savedAt: timestampSchema, ciphertext: ciphertextSchema });
-export type WrappedYearRequest = z.infer<typeof wrappedYearRequestSchema>;
 
 /** A saved year: the 201 response of `PUT /wrapped/:year`, and an item of a pull page. */
 export const encryptedWrappedYearSchema = wrappedYearRequestSchema.extend({
@@ -22,4 +21,3 @@ export type EncryptedWrappedYear = z.infer<typeof encryptedWrappedYearSchema>;
 
 /** The 409 response of `PUT /wrapped/:year`. The first copy of a year is permanent. */
 export const wrappedYearConflictSchema = errorResponseSchema.extend({ stored: encryptedWrappedYearSchema });
-export type WrappedYearConflict = z.infer<typeof wrappedYearConflictSchema>;

@@ -54,7 +54,7 @@ export interface Section {
 }
 
 /** MIDI controller values, each from 0 to 1. A `pan` of 0.5 is the centre. */
-export interface ChannelSettings {
+interface ChannelSettings {
   volume: number;
   pan?: number;
   reverb?: number;

@@ -21,7 +21,7 @@ export interface Transaction extends Reader {
   ): Promise<number>;
 }
 
-export type ChangeListener = (changedTables: ReadonlySet<string>) => void;
+type ChangeListener = (changedTables: ReadonlySet<string>) => void;
 
 /**
  * One connection behind a mutex. A callback holds the mutex until it settles, so it must use the reader or

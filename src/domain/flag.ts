@@ -17,7 +17,7 @@ export const flagFieldsSchema = z.object({
   utcOffsetMinutes: utcOffsetSchema,
 });
 
-export type FlagFields = z.infer<typeof flagFieldsSchema>;
+type FlagFields = z.infer<typeof flagFieldsSchema>;
 export type Flag = FlagFields & { id: string };
 export type FlagKind = Flag["kind"];
 

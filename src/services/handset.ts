@@ -1,4 +1,4 @@
-export type CallScreenStyle = "ios" | "android";
+type CallScreenStyle = "ios" | "android";
 
 /** The parts of a phone that a Rescue Call imitates or uses. */
 export interface Handset {

@@ -1,4 +1,4 @@
-export interface Recording {
+interface Recording {
   /** Returns the URI of a temporary file, which the caller moves or deletes. Call it once. */
   stop(): Promise<string>;
 }

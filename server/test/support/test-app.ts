@@ -12,8 +12,6 @@ import { createPool } from "../../src/database";
 import { migrateDatabase } from "../../src/migrations";
 import { createTestDatabase } from "./test-database";
 
-export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
-
 /** Builds the app on its own migrated database and temporary directories. `close` removes them all. */
 export async function createTestApp(environment: Record<string, string> = {}) {
   const database = await createTestDatabase();

@@ -7,7 +7,7 @@ import { type AppVisibility, subscribeToVisibility } from "@/services/system-dia
 
 /** "locked" has not prompted yet. The authentication results are locked too, after that result. */
 export type LockedStatus = "locked" | "prompting" | Exclude<AuthenticationResult, "approved">;
-export type LockStatus = LockedStatus | "unlocked";
+type LockStatus = LockedStatus | "unlocked";
 
 // On Android, leaving the app from an open picker sends no event, so only its duration can tell.
 const DIALOG_TIMEOUT_MS = 5 * MINUTE_MS;

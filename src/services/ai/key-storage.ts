@@ -4,7 +4,7 @@ import type { AiProvider } from "@/domain/ai/settings";
 import type { SecureStore } from "../secure-store";
 
 /** The item holds `<provider>:<key>`. It is not JSON, whose parse errors quote their input. */
-export const AI_KEY_NAME = "ai-key";
+const AI_KEY_NAME = "ai-key";
 
 /** Returns null when no key is stored for `provider`. */
 export async function readCredential(

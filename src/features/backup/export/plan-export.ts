@@ -25,7 +25,7 @@ export interface ExportFile {
   byteCount: number;
 }
 
-export interface ExportItem extends SizedItem {
+interface ExportItem extends SizedItem {
   record: ExportedRecord;
   files: ExportFile[];
 }
