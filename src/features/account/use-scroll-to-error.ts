@@ -5,7 +5,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 export function useScrollToError(error: Error | null): RefObject<KeyboardAwareScrollViewRef | null> {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
-    if (error) scrollViewRef.current?.scrollTo({ y: 0 });
+    if (error) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [error]);
   return scrollViewRef;
 }
