@@ -15,7 +15,7 @@ export const MAX_PUSH_BODY_BYTES = 4 * MEBIBYTE;
 export const MAX_JSON_BODY_BYTES = 512 * KIBIBYTE;
 
 /** Records plus saved years in one pull page. */
-export const MAX_PULL_ITEM_COUNT = 1000;
+export const MAX_PULL_ITEM_COUNT = 5000;
 
 /** Decoded ciphertext in one pull page, and in the winners of one push response. */
 export const MAX_PAGE_CIPHERTEXT_BYTES = 2 * MEBIBYTE;
