@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
@@ -6,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
+import { RecyclingList } from "@/components/RecyclingList";
 import { ScreenContainer } from "@/components/ScreenContainer";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Sheet } from "@/components/Sheet";
@@ -25,7 +25,7 @@ export function LicensesScreen(): ReactNode {
       isScrollable={false}
       header={<ScreenHeader navigation="back" overline="Settings" title="Licenses and credits" />}
     >
-      <FlashList
+      <RecyclingList
         data={packages}
         keyExtractor={({ name }) => name}
         ListHeaderComponent={<CreditsHeader packageCount={packages.length} />}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { ListCard } from "@/components/ListCard";
 import { QueryContent } from "@/components/QueryContent";
+import { RecyclingList } from "@/components/RecyclingList";
 import { ScreenContainer } from "@/components/ScreenContainer";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { useScreenPadding } from "@/components/use-screen-padding";
@@ -41,7 +41,7 @@ export function ProfileDatesScreen(): ReactNode {
         </ScreenHeader>
       }
     >
-      <FlashList
+      <RecyclingList
         data={query.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { RecyclingList } from "@/components/RecyclingList";
 import { useScreenPadding } from "@/components/use-screen-padding";
 import type { MediaItem } from "@/domain/media";
 import { SPACING } from "@/theme/layout";
@@ -40,7 +40,7 @@ export function MediaGrid<Item extends MediaItem>({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ flex: 1, marginHorizontal: padding.horizontal - TILE_MARGIN }}
     >
-      <FlashList
+      <RecyclingList
         data={items}
         numColumns={Math.max(MIN_COLUMN_COUNT, Math.round(width / PREFERRED_TILE_WIDTH))}
         keyExtractor={({ id }) => id}

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { QueryFallback } from "@/components/QueryContent";
+import { RecyclingList } from "@/components/RecyclingList";
 import { SectionHeader } from "@/components/SectionHeader";
 import type { LocalDay } from "@/domain/local-time";
 import { formatMediaCount } from "@/domain/media-format";
@@ -24,7 +24,7 @@ export function MemoriesStrip({ day }: { day: LocalDay }): ReactNode {
     <>
       <SectionHeader title="Memories" detail={formatMediaCount(memories)} />
       <View style={styles.list}>
-        <FlashList
+        <RecyclingList
           key={day}
           horizontal
           data={memories}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +6,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { QueryContent } from "@/components/QueryContent";
+import { RecyclingList } from "@/components/RecyclingList";
 import { ScreenContainer } from "@/components/ScreenContainer";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { useScreenPadding } from "@/components/use-screen-padding";
@@ -48,7 +48,7 @@ export function RemindersScreen(): ReactNode {
         </ScreenHeader>
       }
     >
-      <FlashList
+      <RecyclingList
         data={cells}
         keyExtractor={({ reminder }) => reminder.id}
         renderItem={({ item }) => <ReminderCell {...item} now={now} />}

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { RecyclingList } from "@/components/RecyclingList";
 import { useScreenPadding } from "@/components/use-screen-padding";
 import type { GalleryCard } from "@/domain/gallery";
 import type { LocalDay } from "@/domain/local-time";
@@ -41,7 +42,7 @@ export function ProfileGrid({
 
   return (
     <View style={{ flex: 1, marginHorizontal: -CARD_MARGIN }}>
-      <FlashList
+      <RecyclingList
         ref={ref}
         data={page.cards}
         numColumns={columnCount}
