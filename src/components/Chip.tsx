@@ -11,6 +11,8 @@ import { Touchable } from "./Touchable";
 
 interface ChipProps {
   label: string;
+  /** For a label that makes no sense when read aloud alone. */
+  accessibilityLabel?: string;
   isSelected?: boolean;
   /** "radio" and "checkbox" announce `isSelected` as checked. */
   role?: "button" | "radio" | "checkbox";
@@ -20,6 +22,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  accessibilityLabel = label,
   isSelected = false,
   role = "button",
   trailingIcon,
@@ -31,7 +34,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === "button" ? undefined : isSelected}
       haptic="selection"
       onPress={onPress}

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { SPACING } from "@/theme/layout";
+
 import { Card } from "./Card";
 
 /** A card of `ListRow`s. Each row draws the divider above itself, and the card clips the first one. */
@@ -15,7 +17,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 2 },
-  clip: { overflow: "hidden" },
+  card: { paddingVertical: 2, paddingHorizontal: 0 },
+  clip: { overflow: "hidden", paddingHorizontal: SPACING.lg },
   rows: { marginTop: -1 },
 });

@@ -16,7 +16,7 @@ it("rings a locked phone after one minute, and plays the message when answered",
   const { appStatus, audio, notifier } = device.services;
   await renderApp(device, "/rescue-call");
 
-  await pressElement("radio", "1");
+  await pressElement("radio", "1 minute");
   await pressElement("radio", "Audio message");
   await pressButton("Schedule call");
   await runExternalEvent(() => appStatus.setValue("background"));
@@ -37,7 +37,7 @@ it("sends no part of a call to the account", async () => {
   await advanceTime(MINUTE_MS);
   server.requests.length = 0;
 
-  await pressElement("radio", "1");
+  await pressElement("radio", "1 minute");
   await pressButton("Schedule call");
   await advanceTime(MINUTE_MS);
   await pressButton("Accept");

@@ -2,7 +2,7 @@ import type { Scenario } from "../scenario";
 
 export const runScenario: Scenario = async (app, captureScreen) => {
   await app.openPath("/rescue-call");
-  await app.tapElement("radio", "15");
+  await app.tapElement("radio", "15 minutes");
   await app.page.getByText("15 min").waitFor();
   await captureScreen("setup");
   await app.page.getByText("Start it from the app icon").scrollIntoViewIfNeeded();

@@ -92,7 +92,7 @@ export function DayCell({ day, today, contents, isInMonth, isSelected, onPress }
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { flex: 1, padding: 1.5 },
   cell: { minHeight: 44, alignItems: "center", justifyContent: "center", paddingTop: 6 },
-  largeCell: { minHeight: 82, margin: 1.5, paddingTop: 0 },
+  largeCell: { minHeight: 75, margin: 1.5, paddingTop: 0 },
   avatars: { height: AVATAR_SIZE, marginVertical: 2, flexDirection: "row" },
   avatar: { marginHorizontal: -5 },
   fill: {

@@ -45,7 +45,7 @@ it.each([
   await pressButton(/Ringtone$/);
   await pressElement("radio", "Chimes");
   await pressButton("Done");
-  await pressElement("radio", "30");
+  await pressElement("radio", "30 minutes");
   await renderApp(device);
 
   await scheduleCall(device);
@@ -85,7 +85,7 @@ describe("an exact time", () => {
 
   it("starts no sooner than the chosen delay", async () => {
     const { notifier } = (await openSetup()).services;
-    await pressElement("radio", "1");
+    await pressElement("radio", "1 minute");
     await advanceTime(55_000);
 
     await pressElement("radio", "Set time");
@@ -103,7 +103,7 @@ describe("an exact time", () => {
 it("explains denied notifications, and still rings on the standby screen", async () => {
   const { handset, notifier } = (await openSetup()).services;
   notifier.permission = "denied";
-  await pressElement("radio", "1");
+  await pressElement("radio", "1 minute");
 
   await pressButton("Schedule call");
   expect(screen.getByRole("button", { name: "Open Settings" })).toBeOnTheScreen();

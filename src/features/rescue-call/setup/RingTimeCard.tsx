@@ -8,6 +8,7 @@ import { DateTimeField } from "@/components/DateTimeField";
 import { formatRelativeDay, formatTime } from "@/domain/date-format";
 import { getDeviceDay, MINUTE_MS, toDeviceTime } from "@/domain/local-time";
 import { PAST_TIME_MESSAGE } from "@/domain/reminder";
+import { formatCount } from "@/domain/text-format";
 import { useNow } from "@/services/use-now";
 import { useRegionalFormats } from "@/services/use-regional-formats";
 import { SPACING } from "@/theme/layout";
@@ -57,6 +58,7 @@ export function RingTimeCard({
             key={minutes}
             role="radio"
             label={String(minutes)}
+            accessibilityLabel={formatCount(minutes, "minute")}
             isSelected={exactTime === null && minutes === delayMinutes}
             onPress={() => selectDelay(minutes)}
           />
