@@ -32,7 +32,7 @@ async function startStoredUpload(options?: Parameters<typeof startPartialUpload>
 it("leaves no file and no quota reservation after an aborted upload", async () => {
   const upload = await startStoredUpload({ key: "video", byteCount: QUOTA_BYTES });
 
-  upload.abort();
+  upload.abortUpload();
 
   await expect.poll(() => logLines.join("")).toContain("invalid_request");
   expect(listStoredFiles()).toEqual([]);
@@ -43,14 +43,14 @@ it("does not serve a file before its upload finishes", async () => {
   const upload = await startStoredUpload({ key: "video" });
 
   expect(await client.send("GET", "/media/video")).toEqual(matchError("not_found"));
-  await upload.finish();
+  await upload.finishUpload();
 });
 
 it("counts an upload in progress towards the quota", async () => {
   const upload = await startStoredUpload({ byteCount: QUOTA_BYTES });
 
   expect(await client.uploadMedia("photo", createBytes())).toEqual(matchError("quota_exceeded"));
-  await upload.finish();
+  await upload.finishUpload();
 });
 
 it("keeps an upload in progress through a purge", async () => {
@@ -58,7 +58,7 @@ it("keeps an upload in progress through a purge", async () => {
 
   await runPurge(app);
 
-  expect(await upload.finish()).toMatchObject({ status: 201 });
+  expect(await upload.finishUpload()).toMatchObject({ status: 201 });
   expect(listStoredFiles()).toHaveLength(1);
 });
 
@@ -66,7 +66,7 @@ it("keeps one file when two uploads of a key overlap", async () => {
   const slowerUpload = await startStoredUpload({ key: "video" });
   await client.uploadMedia("video", createBytes(5000));
 
-  expect(await slowerUpload.finish()).toEqual({ status: 200, body: { key: "video", byteCount: 5000 } });
+  expect(await slowerUpload.finishUpload()).toEqual({ status: 200, body: { key: "video", byteCount: 5000 } });
   expect(listStoredFiles()).toHaveLength(1);
 });
 
@@ -76,7 +76,7 @@ it("discards an upload whose media is deleted during the transfer", async () => 
 
   await client.pushRecords([tombstone]);
 
-  expect(await upload.finish()).toEqual(matchError("media_deleted"));
+  expect(await upload.finishUpload()).toEqual(matchError("media_deleted"));
   expect(listStoredFiles()).toEqual([]);
 });
 
@@ -85,7 +85,7 @@ it("discards an upload whose account is deleted during the transfer", async () =
 
   await client.send("DELETE", "/account");
 
-  expect(await upload.finish()).toEqual(matchError("unauthorized"));
+  expect(await upload.finishUpload()).toEqual(matchError("unauthorized"));
   expect(listStoredFiles()).toEqual([]);
 });
 

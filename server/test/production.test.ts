@@ -33,7 +33,7 @@ it("finishes a request in progress and exits cleanly on SIGTERM", async () => {
   child.kill("SIGTERM");
   await expect.poll(() => fetch(`${url}/health`).catch((error) => error)).toBeInstanceOf(Error);
 
-  expect(await upload.finish()).toMatchObject({ status: 201 });
+  expect(await upload.finishUpload()).toMatchObject({ status: 201 });
   expect(await exit).toEqual([0, null]);
 });
 

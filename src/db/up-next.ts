@@ -14,7 +14,7 @@ const MAX_LISTED_DATE_COUNT = 5;
 export interface NextDate extends DateSummary {
   doneDateCount: number;
   lastDoneDay: LocalDay | null;
-  /** The notes of the latest done date with this person that has any. */
+  /** The notes of the latest done date with this person that has notes. */
   lastNotes: { dateId: string; text: string } | null;
 }
 

@@ -43,15 +43,15 @@ export function startPartialUpload(
     return { status: response.statusCode, body: await json(response) };
   }
 
-  function finish() {
+  function finishUpload() {
     upload.end(Buffer.alloc(byteCount - FIRST_CHUNK_BYTES));
     return readResponse();
   }
 
-  function abort() {
+  function abortUpload() {
     upload.destroy();
   }
 
   onTestFinished(abort);
-  return { readResponse, finish, abort };
+  return { readResponse, finishUpload, abortUpload };
 }

@@ -26,7 +26,7 @@ export function RescueCallGate({ children }: { children: ReactNode }): ReactNode
   const [isJournalMounted, setIsJournalMounted] = useState(false);
   if (!isJournalMounted && call !== undefined && !isScreenShown) setIsJournalMounted(true);
 
-  useEffect(() => controller.connect(), [controller]);
+  useEffect(() => controller.connectController(), [controller]);
   useQuickActionRegistration();
 
   return (

@@ -25,7 +25,7 @@ export interface CallController {
   /** Undefined until the stored call and the event that launched the app have been applied. */
   call: Observable<RescueCall | null | undefined>;
   /** Starts following the database, the clock, notification taps and the quick action. Returns the stop function. */
-  connect(): () => void;
+  connectController(): () => void;
   /** Resolves to false when `call` could not be stored, in which case it rings only while the app is open. */
   saveCall(call: RescueCall): Promise<boolean>;
   sendEvents(...events: CallEvent[]): void;
@@ -98,7 +98,7 @@ export function createCallController(
     publishCall();
   }
 
-  function connect(): () => void {
+  function connectController(): () => void {
     let isStopped = false;
     const unsubscribeFunctions = [
       database.subscribeToChanges((tables) => {
@@ -126,5 +126,5 @@ export function createCallController(
     };
   }
 
-  return { call: publishedCall, connect, saveCall, sendEvents };
+  return { call: publishedCall, connectController, saveCall, sendEvents };
 }
