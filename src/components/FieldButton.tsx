@@ -16,6 +16,7 @@ interface FieldButtonProps {
   /** Without an icon, a chevron marks the field as a picker. */
   icon?: IconName;
   isActive?: boolean;
+  isInvalid?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,6 +28,7 @@ export function FieldButton({
   placeholder = "Choose",
   icon,
   isActive = false,
+  isInvalid = false,
   onPress,
   style,
 }: FieldButtonProps): ReactNode {
@@ -41,7 +43,7 @@ export function FieldButton({
     <Touchable
       aria-label={`${label}, ${value ?? placeholder}`}
       onPress={openPicker}
-      style={[styles.box, isActive && styles.activeBox, style]}
+      style={[styles.box, isActive && styles.activeBox, isInvalid && styles.invalidBox, style]}
     >
       {icon && <Icon name={icon} size={19} color="textSecondary" />}
       <AppText color={value === null ? "textSecondary" : "textPrimary"} style={styles.value}>
@@ -66,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inputBackground,
   },
   activeBox: { borderColor: colors.textPrimary },
+  invalidBox: { borderColor: colors.negative },
   // With flexGrow, Yoga would measure the button as wide as its row, and wrap the next field.
   value: { flexShrink: 1 },
   chevron: { marginLeft: "auto" },

@@ -12,6 +12,7 @@ interface SelectFieldProps<Value> {
   /** Null shows the placeholder. */
   value: Value;
   onChange(value: Value): void;
+  isInvalid?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,6 +21,7 @@ export function SelectField<Value>({
   options,
   value,
   onChange,
+  isInvalid,
   style,
 }: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -29,7 +31,12 @@ export function SelectField<Value>({
       <AppText aria-hidden variant="caption" weight="medium">
         {label}
       </AppText>
-      <FieldButton label={label} value={selectedOption?.label ?? null} onPress={() => setIsOpen(true)} />
+      <FieldButton
+        label={label}
+        value={selectedOption?.label ?? null}
+        isInvalid={isInvalid}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionSheet
           title={label}

@@ -33,7 +33,7 @@ it.each(["America/Los_Angeles", "Asia/Tokyo"])("makes 23 July 1995 a Leo in %s",
 });
 
 it.each([
-  [{ day: "2" }, "day", /Choose a month/],
+  [{ day: "2" }, "month", /Choose a month/],
   [{ month: 4, day: "31" }, "day", /April, from 1 to 30/],
   [{ month: 2, day: "29", year: "1995" }, "year", /1995 had no February 29/],
   [{ month: 1, day: "9", year: "2009" }, "year", /18 to 120/],

@@ -44,7 +44,7 @@ function parseBirthFields(input: BirthdayInput, today: LocalDay): BirthFields | 
     return { birthMonth: null, birthDay: null, birthYear: null, zodiac: input.zodiac };
   }
   if (month === null)
-    return { field: "day", message: "Choose a month and a day, or just enter their age below." };
+    return { field: "month", message: "Choose a month and a day, or just enter their age below." };
 
   const day = parseWholeNumber(input.day);
   const dayCount = countDaysInMonth(month, null);

@@ -43,7 +43,7 @@ export const runScenario: Scenario = async (app, captureScreen) => {
   await captureState("One more step", "recovery-code");
   await app.fillField("Recovery code", firstRecoveryCode);
   await app.tapButton("Unlock my journal");
-  await captureState("isn't this account's", "wrong-code");
+  await captureState("doesn't match this account", "wrong-code");
   await app.tapButton("Back");
 
   server.state.passkeys.clear();

@@ -7,7 +7,7 @@ import { Touchable } from "@/components/Touchable";
 import { formatRelativeDay } from "@/domain/date-format";
 import type { Flag } from "@/domain/flag";
 import { getLocalDay, type LocalDay } from "@/domain/local-time";
-import { SPACING } from "@/theme/layout";
+import { SPACING, useIsNarrow } from "@/theme/layout";
 import { createThemedStyles } from "@/theme/theme-context";
 
 interface FlagRowProps {
@@ -18,15 +18,18 @@ interface FlagRowProps {
 
 export function FlagRow({ flag, today, onEdit }: FlagRowProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const notedDay = getLocalDay({ timestamp: flag.notedAt, utcOffsetMinutes: flag.utcOffsetMinutes });
   const dayText = formatRelativeDay(notedDay, today, "short");
   const label = `${flag.kind === "green" ? "Green" : "Red"} flag, ${flag.text}, ${dayText}`;
   const content = (
     <>
       <FlagIcon kind={flag.kind} />
-      <View style={styles.texts}>
-        <AppText>{flag.text}</AppText>
-        <AppText variant="caption">{dayText}</AppText>
+      <View style={isNarrow ? styles.stackedTexts : styles.inlineTexts}>
+        <AppText style={styles.text}>{flag.text}</AppText>
+        <AppText variant="caption" style={styles.day}>
+          {dayText}
+        </AppText>
       </View>
     </>
   );
@@ -51,12 +54,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  texts: {
+  stackedTexts: { flex: 1 },
+  inlineTexts: {
     flex: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
   },
+  text: { flexShrink: 1 },
+  day: { flexShrink: 0 },
 }));

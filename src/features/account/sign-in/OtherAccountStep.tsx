@@ -22,7 +22,7 @@ export function OtherAccountStep({ state, onMerge, onReplace, onCancel }: OtherA
     const unsyncedItems = counts && describeUnsyncedItems(counts);
     const isConfirmed = await confirmAction({
       title: "Remove this journal?",
-      message: `Whatever the other account doesn't hold is gone for good${unsyncedItems ? `, including ${unsyncedItems}` : ""}. If that account was deleted, this is the only copy.`,
+      message: `Anything not backed up to the other account will be lost for good${unsyncedItems ? `, including ${unsyncedItems}` : ""}. If that account was deleted, this is the only copy.`,
       confirmLabel: "Remove and sign in",
       isDestructive: true,
     });

@@ -88,7 +88,7 @@ describe("without PRF", () => {
 
     await submitCode((await generateRootSecret(tablet.services.cipher)).recoveryCode, "Unlock my journal");
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/isn't this account's/);
+    expect(screen.getByRole("alert")).toHaveTextContent(/doesn't match this account/);
     expect(await readAccount(tablet.database)).toMatchObject({ isSignedIn: false });
   });
 });

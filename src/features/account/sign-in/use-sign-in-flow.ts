@@ -87,7 +87,7 @@ export function useSignInFlow(): SignInFlow {
       runAction(async () => {
         const verifiedSession = await verifySecret(context, session, secret);
         if (!verifiedSession)
-          return "That code isn't this account's. Look for the one you saved when you signed up.";
+          return "That code doesn't match this account. Look for the one you saved when you signed up.";
         await checkJournalOrigin(verifiedSession);
         return null;
       }),

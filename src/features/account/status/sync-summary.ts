@@ -55,7 +55,7 @@ function describeState({ account, status, changeCount }: SyncSummaryInput): Stat
       return { kind: "blocked", icon: "cloud-offline-outline", title: "Offline", message };
     }
     case "quota-exceeded": {
-      const message = "New changes stay on this device. Emptying Recently deleted makes room.";
+      const message = "New changes stay on this device. To make room, empty Recently deleted in Settings.";
       return { kind: "blocked", icon: "alert-circle-outline", title: "Your account is full", message };
     }
     case "failed": {

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
-  interpolate,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
@@ -60,9 +60,9 @@ export function OneColumnProfile({
   // The bar turns opaque as the photo leaves, so that cards never run under the status bar.
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
-  const opaqueOffset = Math.max(40, photoHeight - padding.top - 60);
+  const opaqueOffset = Math.max(20, photoHeight - padding.top - 110);
   const barOpacity = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), [opaqueOffset - 40, opaqueOffset], [0, 1], "clamp"),
+    opacity: withTiming(scrollOffset.get() > opaqueOffset ? 1 : 0, { duration: 140 }),
   }));
 
   return (

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   photoColumn: { flex: 2, gap: SPACING.md },
   journalColumn: { flex: 3, gap: SPACING.md },
   photo: { aspectRatio: 1.15, borderRadius: RADII.card },
-  sectionPair: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  sectionPair: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.md, columnGap: SPACING.screenEdge },
   pairedSection: { flexGrow: 1, flexBasis: 280, gap: SPACING.md },
 });

@@ -48,6 +48,8 @@ function getFieldStyles(fontScale: number): Record<"select" | "day" | "number", 
 export function BirthdayFields({ control }: { control: ProfileFormControl }): ReactNode {
   const birthday = useWatch({ control, name: "birthday" });
   const errors = useFormState({ control, name: "birthday" }).errors.birthday;
+  // Emptying the day and year does not validate the month again.
+  const monthError = birthday.day || birthday.year ? errors?.month : undefined;
   const numberFieldProps = { control, keyboardType: "number-pad", isErrorMessageHidden: true } as const;
   const fieldStyles = getFieldStyles(useWindowDimensions().fontScale);
 
@@ -61,6 +63,7 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
           render={({ field }) => (
             <SelectField
               label="Month"
+              isInvalid={!!monthError}
               options={MONTH_OPTIONS}
               value={field.value}
               onChange={field.onChange}
@@ -71,7 +74,7 @@ export function BirthdayFields({ control }: { control: ProfileFormControl }): Re
         <FormTextField {...numberFieldProps} name="birthday.day" label="Day" style={fieldStyles.day} />
         <FormTextField {...numberFieldProps} name="birthday.year" label="Year" style={fieldStyles.number} />
       </View>
-      <FieldError message={errors?.day?.message ?? errors?.year?.message} />
+      <FieldError message={monthError?.message ?? errors?.day?.message ?? errors?.year?.message} />
       <AppText variant="caption">{getHint(birthday)}</AppText>
       {(birthday.month === null || birthday.year.trim() === "") && (
         <>

@@ -25,6 +25,7 @@ interface ProfileCardProps extends Omit<GalleryCard, "matchedText"> {
 }
 
 export const CARD_MARGIN = 6;
+const NO_BREAK_SPACE = "\u00a0";
 
 export const ProfileCard = memo(function ProfileCard({
   today,
@@ -38,7 +39,7 @@ export const ProfileCard = memo(function ProfileCard({
   const { id, name, zodiac, compatibility, greenFlagCount, redFlagCount, nextDateWallClock } = profile;
   const details = joinDetails([
     zodiac && formatZodiacSign(zodiac),
-    formatCount(profile.doneDateCount, "date"),
+    formatCount(profile.doneDateCount, "date").replace(" ", NO_BREAK_SPACE),
   ]);
   const nextDay =
     nextDateWallClock === null
