@@ -52,6 +52,6 @@ export function startPartialUpload(
     upload.destroy();
   }
 
-  onTestFinished(abort);
+  onTestFinished(abortUpload);
   return { readResponse, finishUpload, abortUpload };
 }
