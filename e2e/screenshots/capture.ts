@@ -12,7 +12,7 @@ import { startPreviewServer } from "../support/preview-server";
 import { listAccessibilityViolations } from "./accessibility";
 import { writeContactSheets } from "./contact-sheet";
 import type { Scenario } from "./scenario";
-import { applyVariant, type Variant, VARIANTS } from "./variants";
+import { applyVariant, MEDIA_QUERY_SCRIPT, type Variant, VARIANTS } from "./variants";
 
 const SCENARIO_DIRECTORY = path.join(__dirname, "scenarios");
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
@@ -41,6 +41,7 @@ async function waitUntilStable(page: Page) {
 async function captureScenario(browser: Browser, baseURL: string, scenarioName: string) {
   const { runScenario }: { runScenario: Scenario } = await import(`./scenarios/${scenarioName}.ts`);
   const context = await browser.newContext({ ...PHONE_CONTEXT, baseURL });
+  await context.addInitScript(MEDIA_QUERY_SCRIPT);
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   page.on("pageerror", (error) => {

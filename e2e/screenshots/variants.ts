@@ -22,14 +22,26 @@ export const VARIANTS: Variant[] = DEVICES.flatMap((device) =>
   })),
 );
 
+/** Chromium drops a media query's change event when a render reads the query first, so `applyVariant` resends it. */
+export const MEDIA_QUERY_SCRIPT = `
+  const lists = [];
+  const createList = window.matchMedia.bind(window);
+  window.matchMedia = (query) => {
+    const list = createList(query);
+    if (query.includes("prefers-color-scheme")) lists.push(list);
+    return list;
+  };
+  window.notifyMediaQueries = () => {
+    for (const list of lists) list.dispatchEvent(new MediaQueryListEvent("change", { matches: list.matches }));
+  };`;
+
 export async function applyVariant(
   page: Page,
   session: CDPSession,
   { width, height, insets, colorScheme }: Variant,
 ) {
   await page.emulateMedia({ colorScheme });
-  // Chromium drops the change event if a render reads the media query first, so the resize waits for a frame.
-  await page.evaluate("new Promise(requestAnimationFrame)");
+  await page.evaluate("notifyMediaQueries()");
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.setViewportSize({ width, height });
 }
