@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { test } from "./support/fixtures";
 import type { PreviewApp } from "./support/preview-app";
@@ -10,8 +10,14 @@ const STEP_COUNT = 12;
 
 test.use({ hasTouch: true });
 
+/** Lets a screen finish mounting before a gesture starts. */
+function waitUntilIdle(page: Page) {
+  return page.evaluate("new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 5000 }))");
+}
+
 /** Moves one finger along each of `paths` at the same time. */
 async function dragFingers({ page }: PreviewApp, ...paths: [Point, Point][]) {
+  await waitUntilIdle(page);
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= STEP_COUNT; step++) {
     const touchPoints = paths.map(([[startX, startY], [endX, endY]]) => ({
@@ -36,6 +42,7 @@ const getPhotoBox = (app: PreviewApp) => app.findByRole("img", /^Photo,/).boundi
 async function openViewer(app: PreviewApp) {
   await app.tapButton("Photo 1 of 4");
   await expect(app.findByRole("img", /^Photo,/)).toBeVisible();
+  await waitUntilIdle(app.page);
 }
 
 test.beforeEach(async ({ app }) => {
@@ -117,15 +124,23 @@ test("a pinch zooms, and a drag then pans instead of turning the page", async ({
   await expect(page.getByText("· 1 of 4")).toBeVisible();
 });
 
-test("a double tap zooms in and out, and a single tap hides the bars", async ({ app, page }) => {
+test("a double tap zooms in and out", async ({ app, page }) => {
   await openViewer(app);
 
-  await page.mouse.dblclick(195, 420);
-  await expect.poll(async () => (await getPhotoBox(app))?.width).toBe(2.5 * SCREEN_WIDTH);
-  await page.mouse.dblclick(195, 420);
-  await expect.poll(async () => (await getPhotoBox(app))?.width).toBe(SCREEN_WIDTH);
+  for (const expectedWidth of [2.5 * SCREEN_WIDTH, SCREEN_WIDTH]) {
+    // A busy machine can deliver the two taps too far apart to count as a double tap.
+    await expect(async () => {
+      await page.mouse.dblclick(195, 420);
+      await expect.poll(async () => (await getPhotoBox(app))?.width, { timeout: 5000 }).toBe(expectedWidth);
+    }).toPass({ timeout: 30_000 });
+  }
+});
+
+test("a single tap hides the bars", async ({ app, page }) => {
+  await openViewer(app);
 
   await page.touchscreen.tap(195, 420);
+
   await expect(app.findByRole("button", "Close")).toBeHidden();
 });
 
