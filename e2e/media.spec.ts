@@ -7,6 +7,7 @@ type Point = [x: number, y: number];
 
 const SCREEN_WIDTH = 390;
 const STEP_COUNT = 12;
+const STEP_SECONDS = 0.016;
 
 test.use({ hasTouch: true });
 
@@ -19,6 +20,8 @@ function waitUntilIdle(page: Page) {
 async function dragFingers({ page }: PreviewApp, ...paths: [Point, Point][]) {
   await waitUntilIdle(page);
   const session = await page.context().newCDPSession(page);
+  // Even timestamps keep the measured velocity independent of the machine's load.
+  const startSeconds = Date.now() / 1000;
   for (let step = 0; step <= STEP_COUNT; step++) {
     const touchPoints = paths.map(([[startX, startY], [endX, endY]]) => ({
       x: startX + ((endX - startX) * step) / STEP_COUNT,
@@ -27,9 +30,14 @@ async function dragFingers({ page }: PreviewApp, ...paths: [Point, Point][]) {
     await session.send("Input.dispatchTouchEvent", {
       type: step === 0 ? "touchStart" : "touchMove",
       touchPoints,
+      timestamp: startSeconds + step * STEP_SECONDS,
     });
   }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+    timestamp: startSeconds + STEP_COUNT * STEP_SECONDS,
+  });
 }
 
 const swipeLeft = (app: PreviewApp, y: number) =>
